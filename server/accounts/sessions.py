@@ -1,0 +1,73 @@
+import hashlib
+import secrets
+from dataclasses import dataclass
+from datetime import timedelta
+
+from django.utils import timezone
+from rest_framework import status
+
+from accounts.models import DeletedAccountToken, Session, User
+from core.errors import ApiError
+
+SESSION_LIFETIME = timedelta(days=90)
+SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+SESSION_TOKEN_BYTES = 32
+
+
+@dataclass(frozen=True)
+class IssuedSession:
+    """A new session with its token, which is stored only as a hash."""
+
+    session: Session
+    token: str
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def create_session(*, user: User) -> IssuedSession:
+    token = secrets.token_urlsafe(SESSION_TOKEN_BYTES)
+    expires_at = timezone.now() + SESSION_LIFETIME
+    session = Session.objects.create(user=user, token_hash=hash_token(token), expires_at=expires_at)
+    return IssuedSession(session=session, token=token)
+
+
+def authenticate_token(token: str) -> Session:
+    """Return the unexpired session of `token` with its user, or raise a 401 ApiError."""
+    token_hash = hash_token(token)
+    try:
+        session = Session.objects.select_related("user").get(token_hash=token_hash)
+    except Session.DoesNotExist:
+        is_account_deleted = DeletedAccountToken.objects.filter(token_hash=token_hash).exists()
+        raise (AccountDeletedError() if is_account_deleted else SessionExpiredError()) from None
+
+    if session.user.deleted_at is not None:
+        raise AccountDeletedError
+    if session.expires_at <= timezone.now():
+        raise SessionExpiredError
+    _renew_session(session)
+    return session
+
+
+def _renew_session(session: Session) -> None:
+    expires_at = timezone.now() + SESSION_LIFETIME
+    if expires_at - session.expires_at >= SESSION_RENEWAL_INTERVAL:
+        session.expires_at = expires_at
+        Session.objects.filter(pk=session.pk).update(expires_at=expires_at)
+
+
+class SessionExpiredError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            status_code=status.HTTP_401_UNAUTHORIZED,
+            code="session_expired",
+            message="Your session has ended. Sign in again.",
+        )
+
+
+class AccountDeletedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            status_code=status.HTTP_401_UNAUTHORIZED, code="account_deleted", message="This account was deleted."
+        )

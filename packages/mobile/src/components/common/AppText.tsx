@@ -1,0 +1,32 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '@/styles/palettes';
+import { useAppTheme } from '@/styles/theme';
+import { fontFamilies, typography, type TextVariant } from '@/styles/tokens';
+
+const MAX_DISPLAY_FONT_SCALE = 1.4;
+const MAX_BODY_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+    variant?: TextVariant;
+    color?: ColorName;
+    align?: 'left' | 'center' | 'right';
+    /** Gives every digit the same width, for table columns. */
+    isTabular?: boolean;
+}
+
+export function AppText({ variant = 'body', color = 'text', align, isTabular, style, ...textProps }: AppTextProps) {
+    const { colors } = useAppTheme();
+    const font = typography[variant];
+    return (
+        <Text
+            maxFontSizeMultiplier={font.fontFamily === fontFamilies.display ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE}
+            style={[font, { color: colors[color], textAlign: align }, isTabular && styles.tabular, style]}
+            {...textProps}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,35 @@
+import { Switch } from 'react-native-paper';
+
+import { useAppTheme } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
+
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+
+export interface SwitchRowProps {
+    title: string;
+    subtitle?: string;
+    icon?: IconName;
+    value: boolean;
+    isDisabled?: boolean;
+    onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+    const { colors } = useAppTheme();
+    return (
+        <ListRow
+            {...rowProps}
+            actions={
+                <Switch
+                    aria-label={rowProps.title}
+                    value={value}
+                    disabled={rowProps.isDisabled}
+                    color={colors.successBar}
+                    hitSlop={spacing.md}
+                    onValueChange={onChange}
+                />
+            }
+        />
+    );
+}

@@ -2,6 +2,7 @@ from django.urls import include, path
 
 urlpatterns = [
     path("", include("core.urls")),
+    path("", include("directory.urls")),
 ]
 
 handler400 = "core.views.handle_bad_request"

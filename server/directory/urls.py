@@ -1,0 +1,9 @@
+from django.urls import path
+
+from directory.views import ProgramDetailView, ProgramFiltersView, ProgramListView
+
+urlpatterns = [
+    path("programs", ProgramListView.as_view()),
+    path("programs/filters", ProgramFiltersView.as_view()),
+    path("programs/<slug:id>", ProgramDetailView.as_view()),
+]

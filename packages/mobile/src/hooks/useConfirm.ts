@@ -3,7 +3,8 @@ import { createContext, useContext, useMemo } from 'react';
 interface DialogText {
     title: string;
     message?: string;
-    cancelLabel?: string;
+    /** Null hides the cancel button. The backdrop and Android Back still cancel. */
+    cancelLabel?: string | null;
 }
 
 export interface ChoiceOptions<Value extends string = string> extends DialogText {

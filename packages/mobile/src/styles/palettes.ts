@@ -1,4 +1,4 @@
-import type { Stage } from '@/domain/records';
+import type { Stage } from '@/domain/pipeline/stages';
 
 const NAVY = '#0B1F3A';
 const AMBER = '#F5A623';

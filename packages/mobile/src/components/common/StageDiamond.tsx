@@ -1,6 +1,6 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { Stage } from '@/domain/records';
+import type { Stage } from '@/domain/pipeline/stages';
 import { useAppTheme } from '@/styles/theme';
 
 const FULL_BASE_PATH = 'M12 22 22 12 12 2 2 12Z';

@@ -1,0 +1,81 @@
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+
+import { ConfirmContext, type ChoiceOptions } from '@/hooks/useConfirm';
+import { radius, spacing } from '@/styles/tokens';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+interface ConfirmProviderProps {
+    children: ReactNode;
+}
+
+export function ConfirmProvider({ children }: ConfirmProviderProps) {
+    const [options, setOptions] = useState<ChoiceOptions>({ title: '', choices: [] });
+    const [isVisible, setIsVisible] = useState(false);
+    const resolveRef = useRef<(choiceIndex: number | null) => void>(null);
+
+    const showDialog = useCallback((nextOptions: ChoiceOptions) => {
+        // A dialog that is still open counts as cancelled.
+        resolveRef.current?.(null);
+        Keyboard.dismiss();
+        setOptions(nextOptions);
+        setIsVisible(true);
+        return new Promise<number | null>((resolve) => {
+            resolveRef.current = resolve;
+        });
+    }, []);
+
+    const closeDialog = (choiceIndex: number | null) => {
+        setIsVisible(false);
+        resolveRef.current?.(choiceIndex);
+    };
+
+    return (
+        <ConfirmContext value={showDialog}>
+            <View aria-hidden={isVisible} collapsable={false} style={styles.app}>
+                {children}
+            </View>
+            <View aria-hidden={!isVisible} style={[StyleSheet.absoluteFill, styles.overlay]}>
+                <Dialog visible={isVisible} onDismiss={() => closeDialog(null)} style={styles.dialog}>
+                    <ScrollView
+                        role="alertdialog"
+                        aria-label={options.title}
+                        style={styles.scrollView}
+                        contentContainerStyle={styles.content}
+                    >
+                        <AppText role="heading" variant="title">
+                            {options.title}
+                        </AppText>
+                        {Boolean(options.message) && <AppText color="muted">{options.message}</AppText>}
+                        <View style={styles.buttons}>
+                            {options.choices.map(({ value, label, variant }, index) => (
+                                <Button
+                                    key={value}
+                                    label={label}
+                                    variant={variant ?? (index === 0 ? 'primary' : 'tonal')}
+                                    onPress={() => closeDialog(index)}
+                                />
+                            ))}
+                            {options.cancelLabel !== null && (
+                                <Button label={options.cancelLabel ?? 'Cancel'} variant="text" onPress={() => closeDialog(null)} />
+                            )}
+                        </View>
+                    </ScrollView>
+                </Dialog>
+            </View>
+        </ConfirmContext>
+    );
+}
+
+const styles = StyleSheet.create({
+    app: { flex: 1 },
+    overlay: { pointerEvents: 'box-none' },
+    dialog: { width: '88%', maxWidth: 400, maxHeight: '90%', alignSelf: 'center', marginHorizontal: 0, borderRadius: radius.sheet },
+    // Dialog gives its first child a top margin.
+    scrollView: { marginTop: 0 },
+    content: { gap: spacing.sm, padding: spacing.xl },
+    buttons: { gap: spacing.sm, marginTop: spacing.md },
+});

@@ -1,0 +1,63 @@
+import type { RecordChange, RecordFields, RecordType } from '@/domain/records';
+import { getKeyedRecordId } from '@/domain/recordIds';
+import { createMissingEntries } from '@/domain/sync/blankEntries';
+import { createPendingRecord, getEditTimestamp } from '@/domain/sync/localRecords';
+
+import type { AppThunk } from '../types';
+import { selectRecordById } from './recordSelectors';
+import { writeRecords } from './writeRecords';
+
+function createChange<Type extends RecordType>(type: Type, id: string, fields: RecordFields<Type> | null): RecordChange {
+    // TypeScript cannot narrow a generic pair of `type` and `fields` to one member of the union.
+    return { type, id, fields } as RecordChange;
+}
+
+/** Applies `changes` in one state update, and returns the changes that undo them. */
+export function applyRecordChanges(changes: readonly RecordChange[]): AppThunk<RecordChange[]> {
+    return (dispatch, getState, { services }) => {
+        const previousState = getState();
+        const now = services.clock.getTime();
+        const records = changes.map((change) =>
+            createPendingRecord(change, getEditTimestamp(previousState.records[change.type][change.id], now))
+        );
+        dispatch(writeRecords(records));
+        return changes.map(({ type, id }) => createChange(type, id, selectRecordById(previousState, type, id) ?? null));
+    };
+}
+
+/** Creates or replaces a record. A one-per-key record gets the id of its key; any other gets `fields.id` or a random id. */
+export function saveRecord<Type extends RecordType>(
+    type: Type,
+    fields: RecordFields<Type> & { id?: string }
+): AppThunk<RecordChange[]> {
+    return (dispatch, _getState, { services }) => {
+        const change = createChange(type, fields.id ?? services.createUuid(), fields);
+        return dispatch(applyRecordChanges([{ ...change, id: getKeyedRecordId(change) ?? change.id }]));
+    };
+}
+
+/** Changes some fields of a record. Does nothing if the record is absent or deleted. */
+export function updateRecord<Type extends RecordType>(
+    type: Type,
+    id: string,
+    fields: Partial<RecordFields<Type>>
+): AppThunk<RecordChange[]> {
+    return (dispatch, getState) => {
+        const record = selectRecordById(getState(), type, id);
+        return record ? dispatch(applyRecordChanges([createChange(type, id, { ...record, ...fields })])) : [];
+    };
+}
+
+export function deleteRecord(type: RecordType, id: string): AppThunk<RecordChange[]> {
+    return (dispatch, getState) =>
+        selectRecordById(getState(), type, id) ? dispatch(applyRecordChanges([{ type, id, fields: null }])) : [];
+}
+
+/** Adds a blank entry for `programId` if it has none, and returns the changes that undo that. */
+export function ensurePipelineEntry(programId: string): AppThunk<RecordChange[]> {
+    return (dispatch, getState, { services }) => {
+        const blankRecords = createMissingEntries(getState().records, [programId], services.clock.getTime());
+        dispatch(writeRecords(blankRecords));
+        return blankRecords.map(({ type, id }) => ({ type, id, fields: null }));
+    };
+}

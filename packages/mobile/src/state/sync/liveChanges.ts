@@ -1,0 +1,51 @@
+import { baseApi } from '../api/baseApi';
+import { selectIsForeground, selectIsOnline } from '../device/deviceSelectors';
+import { addAppListener } from '../listeners';
+import { selectSession } from '../session/sessionSelectors';
+import type { AppThunk, RootState } from '../types';
+import { connectLiveSocket } from './liveSocket';
+import { requestSync } from './syncThunks';
+
+/** Returns the token with which the socket should be open, or null if it should be closed. */
+function selectSocketToken(state: RootState): string | null {
+    return selectIsOnline(state) && selectIsForeground(state) ? (selectSession(state)?.token ?? null) : null;
+}
+
+function subscribeToChanges(token: string): AppThunk<() => void> {
+    return (dispatch, _getState, { services }) => {
+        const refreshRecords = () => void dispatch(requestSync());
+        const refreshAlerts = () => dispatch(baseApi.util.invalidateTags(['Alerts']));
+        return connectLiveSocket(services, token, {
+            // The server does not replay the messages that a closed socket missed.
+            onConnect() {
+                refreshRecords();
+                refreshAlerts();
+            },
+            onMessage(messageType) {
+                if (messageType === 'recordsChanged') refreshRecords();
+                if (messageType === 'alertsChanged') refreshAlerts();
+            },
+        });
+    };
+}
+
+/** Listens for changes while the app is signed in, online and in the foreground. Returns a function that stops. */
+export function watchLiveChanges(): AppThunk<() => void> {
+    return (dispatch, getState) => {
+        let closeSocket: (() => void) | null = null;
+        const unsubscribe = dispatch(
+            addAppListener({
+                predicate: (_action, state, previousState) => selectSocketToken(state) !== selectSocketToken(previousState),
+                effect: () => {
+                    const token = selectSocketToken(getState());
+                    closeSocket?.();
+                    closeSocket = token === null ? null : dispatch(subscribeToChanges(token));
+                },
+            })
+        );
+        return () => {
+            unsubscribe();
+            closeSocket?.();
+        };
+    };
+}

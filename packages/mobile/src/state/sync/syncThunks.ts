@@ -1,0 +1,87 @@
+import { createMissingEntries } from '@/domain/sync/blankEntries';
+import type { LocalRecord } from '@/domain/sync/localRecords';
+import { buildSyncRequest, takeNextBatch, type SyncCheckpoint } from '@/domain/sync/syncRequest';
+import { acknowledgeRecords, mergeServerRecords, requeueRecords, type SyncResponse } from '@/domain/sync/syncResponse';
+
+import { selectContactLogs, selectOffers, selectPendingRecords } from '../records/recordSelectors';
+import { writeRecords } from '../records/writeRecords';
+import type { Session } from '../session/credentials';
+import { selectSession } from '../session/sessionSelectors';
+import { flushStorage } from '../storage/flushStorage';
+import { getCheckpointKey } from '../storageKeys';
+import type { AppThunk } from '../types';
+import { getRetryAfterMs, putSync, toSyncFailure } from './api/syncApi';
+import { selectCheckpoint } from './syncSelectors';
+import { checkpointChanged, syncFailed, syncStarted, syncSucceeded } from './syncSlice';
+
+function updateCheckpoint(session: Session, changes: Partial<SyncCheckpoint>): AppThunk {
+    return (dispatch, getState, { storageWriter }) => {
+        const checkpoint = { ...selectCheckpoint(getState()), ...changes };
+        storageWriter.setCheckpoint(getCheckpointKey(session.accountId), checkpoint);
+        dispatch(checkpointChanged(checkpoint));
+        void dispatch(flushStorage());
+    };
+}
+
+/** Returns whether the pull is complete. */
+function applyResponse(session: Session, batch: LocalRecord[], response: SyncResponse): AppThunk<boolean> {
+    return (dispatch, getState) => {
+        const { epoch, cursor } = selectCheckpoint(getState());
+        const isNewEpoch = response.epoch !== epoch;
+        const tables = getState().records;
+        dispatch(writeRecords(isNewEpoch ? requeueRecords(tables) : acknowledgeRecords(tables, batch, response)));
+        dispatch(writeRecords(mergeServerRecords(getState().records, response)));
+        // A cursor from another epoch counts changes that the restored server no longer has.
+        const isCursorStale = isNewEpoch && cursor > 0;
+        dispatch(updateCheckpoint(session, { epoch: response.epoch, cursor: isCursorStale ? 0 : response.cursor }));
+        return !isCursorStale && !response.hasMore;
+    };
+}
+
+/** One device can log a contact while another removes that school, which leaves the log without an entry. */
+function addMissingEntries(): AppThunk {
+    return (dispatch, getState, { services }) => {
+        const state = getState();
+        const programIds = [...selectContactLogs(state), ...selectOffers(state)].map((record) => record.programId);
+        dispatch(writeRecords(createMissingEntries(state.records, programIds, services.clock.getTime())));
+    };
+}
+
+function syncAccount(session: Session): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { httpClient, services }) => {
+        const hasSessionEnded = () => selectSession(getState()) !== session;
+        dispatch(syncStarted());
+        try {
+            let isPullComplete = false;
+            while (!isPullComplete || selectPendingRecords(getState()).length > 0) {
+                const batch = takeNextBatch(selectPendingRecords(getState()));
+                const response = await putSync(httpClient, buildSyncRequest(selectCheckpoint(getState()), batch));
+                if (hasSessionEnded()) {
+                    return;
+                }
+                isPullComplete = dispatch(applyResponse(session, batch, response));
+                if (isPullComplete) {
+                    dispatch(addMissingEntries());
+                }
+            }
+            dispatch(updateCheckpoint(session, { lastSyncedAt: services.clock.getTime() }));
+            dispatch(syncSucceeded());
+        } catch (error) {
+            if (!hasSessionEnded()) {
+                dispatch(syncFailed({ failure: toSyncFailure(error), retryAfterMs: getRetryAfterMs(error) }));
+            }
+        }
+    };
+}
+
+/** Retries failed storage writes, sends the queue and pulls. Resolves when done; a failure is reported in the state. */
+export function requestSync(): AppThunk<Promise<void>> {
+    return (dispatch, getState, { syncQueue }) =>
+        syncQueue.enqueueCoalesced(async () => {
+            await dispatch(flushStorage());
+            const session = selectSession(getState());
+            if (session) {
+                await dispatch(syncAccount(session));
+            }
+        });
+}

@@ -1,0 +1,42 @@
+import type { Services, SocketHandlers } from '@/services/types';
+
+export interface SocketServer {
+    openSocket: Services['openSocket'];
+    notifyAccount(accountId: string, messageType: 'recordsChanged' | 'alertsChanged'): void;
+    /** Closes the sockets whose session is no longer valid. */
+    closeEndedSessions(): void;
+}
+
+export function createSocketServer(findAccountId: (token: string) => string | null): SocketServer {
+    const tokensByClient = new Map<SocketHandlers, string>();
+
+    function closeEndedSessions(): void {
+        for (const [client, token] of tokensByClient) {
+            if (findAccountId(token) === null) {
+                tokensByClient.delete(client);
+                void Promise.resolve().then(client.onClose);
+            }
+        }
+    }
+
+    return {
+        closeEndedSessions,
+        openSocket(_url, client) {
+            void Promise.resolve().then(client.onOpen);
+            return {
+                send(data) {
+                    tokensByClient.set(client, JSON.parse(data).token);
+                    closeEndedSessions();
+                },
+                close: () => tokensByClient.delete(client),
+            };
+        },
+        notifyAccount(accountId, messageType) {
+            for (const [client, token] of tokensByClient) {
+                if (findAccountId(token) === accountId) {
+                    void Promise.resolve(JSON.stringify({ type: messageType })).then(client.onMessage);
+                }
+            }
+        },
+    };
+}

@@ -1,5 +1,5 @@
 const IGNORED_WORDS = new Set(['of', 'the', 'at', 'and', '&', 'in', 'university', 'college', 'community']);
-const SHORT_ACRONYM_PATTERN = /^[A-Z]{2,3}$/;
+const SHORT_ACRONYM_PATTERN = /^[A-Z]{2,4}$/;
 
 /** Returns the letters of a school's tile: "Angelo State" is AS, "UT Tyler" is UT, "LSU" is LSU, "Rice" is R. */
 export function getMonogram(schoolName: string): string {

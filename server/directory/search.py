@@ -60,7 +60,7 @@ def search_programs(query: ProgramQuery, *, field_names: Sequence[str]) -> Progr
     if query.text and not keywords:
         return ProgramPage(count=0, next_page=None, rows=[])
 
-    programs = Program.objects.filter(_build_filter_condition(query) & _build_text_condition(keywords))
+    programs = Program.objects.filter(_build_filter_condition(query) & build_text_condition(keywords))
     offset = (query.page - 1) * PAGE_SIZE
     ordered_programs = programs.order_by(*_build_ordering(query, keywords), "sort_name", "id")
     rows = list(ordered_programs.values_list(*field_names)[offset : offset + PAGE_SIZE])
@@ -82,7 +82,7 @@ def _build_filter_condition(query: ProgramQuery) -> Q:
     return condition & Q(*(ENROLLMENT_CONDITIONS[band] for band in query.enrollment_bands), _connector=Q.OR)
 
 
-def _build_text_condition(keywords: Sequence[str]) -> Q:
+def build_text_condition(keywords: Sequence[str]) -> Q:
     every_keyword = Q(*(("search_terms__contains", TERM_DELIMITER + keyword) for keyword in keywords))
     if len(keywords) <= 1:
         return every_keyword

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from core.limits import MAX_TEXT_LENGTH
 from core.serializers import CamelCaseModelSerializer, CamelCaseSerializer
 from directory.models import Division, Event, Program, StaffMember
-from directory.search import EnrollmentBand, ProgramSort
+from directory.search import PAGE_SIZE, EnrollmentBand, ProgramSort
 from directory.states import STATE_NAMES
 
 MAX_PAGE_NUMBER = 10_000
@@ -87,6 +87,14 @@ class ProgramDetailSerializer(ProgramSummarySerializer):
 
     class Meta(ProgramSummarySerializer.Meta):
         fields = [*ProgramSummarySerializer.Meta.fields, "staff", "events"]
+
+
+class ProgramIdsSerializer(CamelCaseSerializer):
+    id = serializers.ListField(source="ids", child=serializers.CharField(), max_length=PAGE_SIZE)
+
+
+class ProgramDetailListSerializer(CamelCaseSerializer):
+    results = ProgramDetailSerializer(many=True)
 
 
 class ConferenceSerializer(CamelCaseSerializer):

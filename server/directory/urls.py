@@ -1,9 +1,10 @@
 from django.urls import path
 
-from directory.views import ProgramDetailView, ProgramFiltersView, ProgramListView
+from directory.views import ProgramDetailListView, ProgramDetailView, ProgramFiltersView, ProgramListView
 
 urlpatterns = [
     path("programs", ProgramListView.as_view()),
+    path("programs/details", ProgramDetailListView.as_view()),
     path("programs/filters", ProgramFiltersView.as_view()),
     path("programs/<slug:id>", ProgramDetailView.as_view()),
 ]

@@ -8,8 +8,10 @@ from core.serializers import convert_to_camel_case, validate_input
 from directory.queries import get_filter_options, get_program_details
 from directory.search import ProgramQuery, search_programs
 from directory.serializers import (
+    ProgramDetailListSerializer,
     ProgramDetailSerializer,
     ProgramFiltersSerializer,
+    ProgramIdsSerializer,
     ProgramPageSerializer,
     ProgramQuerySerializer,
     ProgramSummarySerializer,
@@ -35,6 +37,15 @@ class ProgramFiltersView(APIView):
     def get(self, request: Request) -> Response:
         """List the states and conferences that have a program."""
         return Response(ProgramFiltersSerializer(get_filter_options()).data)
+
+
+class ProgramDetailListView(APIView):
+    @extend_schema(operation_id="getPrograms", parameters=[ProgramIdsSerializer], responses=ProgramDetailListSerializer)
+    def get(self, request: Request) -> Response:
+        """Return the details of up to 50 programs. Unknown ids are omitted."""
+        program_ids = validate_input(ProgramIdsSerializer, request.query_params)["ids"]
+        programs = get_program_details().filter(id__in=program_ids).order_by("id")
+        return Response(ProgramDetailListSerializer({"results": programs}).data)
 
 
 class ProgramDetailView(APIView):

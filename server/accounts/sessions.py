@@ -8,6 +8,7 @@ from rest_framework import status
 
 from accounts.models import DeletedAccountToken, Session, User
 from core.errors import ApiError
+from live.notifications import notify_sessions_revoked
 
 SESSION_LIFETIME = timedelta(days=90)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
@@ -31,6 +32,11 @@ def create_session(*, user: User) -> IssuedSession:
     expires_at = timezone.now() + SESSION_LIFETIME
     session = Session.objects.create(user=user, token_hash=hash_token(token), expires_at=expires_at)
     return IssuedSession(session=session, token=token)
+
+
+def revoke_session(*, session: Session) -> None:
+    session.delete()
+    notify_sessions_revoked(user_id=session.user_id)
 
 
 def authenticate_token(token: str) -> Session:

@@ -27,6 +27,9 @@ INSTALLED_APPS = [
     "accounts",
     "live",
     "directory",
+    "recruiting",
+    "stats",
+    "analytics",
     "drafting",
     "django.contrib.admin",
     "django.contrib.auth",
@@ -121,12 +124,21 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "OAS_VERSION": "3.1.0",
     "ENUM_SUFFIX": "",
-    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
+        "AnalyticsEventName": "analytics.models.AnalyticsEventName",
+        "ContactDirection": "recruiting.choices.ContactDirection",
+        "ContactType": "recruiting.choices.ContactType",
+        "DraftStatus": "recruiting.choices.DraftStatus",
+        "OfferStatus": "recruiting.choices.OfferStatus",
+        "Position": "recruiting.choices.Position",
+        "RecordType": "recruiting.choices.RecordType",
         "Division": "directory.models.Division",
         "EventKind": "directory.models.EventKind",
         "StaffRole": "directory.models.StaffRole",
+        "ClassYear": "stats.choices.ClassYear",
+        "PositionGroup": "stats.choices.PositionGroup",
+        "StatPosition": "stats.choices.Position",
     },
     "POSTPROCESSING_HOOKS": ["drf_spectacular.hooks.postprocess_schema_enums", "core.schema.add_error_responses"],
 }
@@ -143,7 +155,15 @@ CHANNEL_LAYERS: dict[str, Any] = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
-CELERY_BEAT_SCHEDULE: dict[str, Any] = {}
+CELERY_BEAT_SCHEDULE = {
+    task_name: {"task": task_name, "schedule": interval}
+    for task_name, interval in {
+        "accounts.tasks.send_pending_sign_in_emails": timedelta(seconds=30),
+        "accounts.tasks.purge_deleted_accounts": timedelta(hours=1),
+        "accounts.tasks.delete_expired_credentials": timedelta(hours=1),
+        "analytics.tasks.delete_expired_events": timedelta(hours=1),
+    }.items()
+}
 
 # Mail
 

@@ -2,7 +2,11 @@ from django.urls import include, path
 
 urlpatterns = [
     path("", include("core.urls")),
+    path("", include("accounts.urls")),
+    path("", include("analytics.urls")),
+    path("", include("recruiting.urls")),
     path("", include("directory.urls")),
+    path("", include("stats.urls")),
 ]
 
 handler400 = "core.views.handle_bad_request"

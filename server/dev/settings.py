@@ -32,6 +32,7 @@ WHITENOISE_AUTOREFRESH = True
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+EMAIL_BACKEND = "dev.mail.InboxEmailBackend"
 PUSH_CLIENT = "dev.push.OutboxPushClient"
 
 if not DRAFT_MODEL_URL:

@@ -13,17 +13,20 @@ from redis import RedisError
 
 logger = logging.getLogger(__name__)
 
+RECORDS_CHANGED = "recordsChanged"
+ALERTS_CHANGED = "alertsChanged"
+
 
 def get_group_name(user_id: UUID) -> str:
     return f"user.{user_id}"
 
 
 def notify_records_changed(*, user_id: UUID) -> None:
-    _send_on_commit([user_id], {"type": "forward.change", "change": "recordsChanged"})
+    _send_on_commit([user_id], {"type": "forward.change", "change": RECORDS_CHANGED})
 
 
 def notify_alerts_changed(*, user_ids: Iterable[UUID]) -> None:
-    _send_on_commit(list(user_ids), {"type": "forward.change", "change": "alertsChanged"})
+    _send_on_commit(list(user_ids), {"type": "forward.change", "change": ALERTS_CHANGED})
 
 
 def notify_sessions_revoked(*, user_id: UUID) -> None:

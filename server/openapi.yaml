@@ -3,6 +3,133 @@ info:
   title: Leadoff API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      description: Delete the account and end all of its sessions.
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /analytics/events:
+    post:
+      operationId: recordAnalyticsEvents
+      description: Record allow-listed event names against a random installation id.
+      tags:
+      - analytics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnalyticsRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/apple:
+    post:
+      operationId: signInWithApple
+      description: Exchange a Sign in with Apple credential for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionResponse'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/email:
+    post:
+      operationId: requestSignInEmail
+      description: Email a sign-in link and code. The response is the same for known
+        and unknown addresses.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInEmailRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/email/verify:
+    post:
+      operationId: verifyEmail
+      description: Exchange an address with its link token or code for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyEmailRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionResponse'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/session:
+    delete:
+      operationId: revokeSession
+      description: End this device's session, with its push token and socket.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -182,6 +309,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /programs/details:
+    get:
+      operationId: getPrograms
+      description: Return the details of up to 50 programs. Unknown ids are omitted.
+      parameters:
+      - in: query
+        name: id
+        schema:
+          type: array
+          items:
+            type: string
+          maxItems: 50
+        required: true
+      tags:
+      - programs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProgramDetailList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /programs/filters:
     get:
       operationId: getProgramFilters
@@ -231,8 +388,125 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sync:
+    put:
+      operationId: syncRecords
+      description: Store a device's changes and return one page of the changes after
+        its cursor.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AlertRead:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+        alertId:
+          type: string
+          format: uuid
+        readAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+      required:
+      - alertId
+      - id
+      - readAt
+      - updatedAt
+    AnalyticsEvent:
+      type: object
+      properties:
+        name:
+          $ref: '#/components/schemas/AnalyticsEventName'
+      required:
+      - name
+    AnalyticsEventName:
+      enum:
+      - app_opened
+      - signed_in
+      - onboarding_completed
+      - school_added
+      - contact_logged
+      - offer_added
+      - offers_compared
+      - commitment_made
+      - template_saved
+      - draft_generated
+      - message_sent
+      - stats_viewed
+      - alert_reviewed
+      - data_exported
+      type: string
+    AnalyticsRequest:
+      type: object
+      properties:
+        installationId:
+          type: string
+          format: uuid
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsEvent'
+      required:
+      - events
+      - installationId
+    AppleSignInRequest:
+      type: object
+      properties:
+        identityToken:
+          type: string
+          maxLength: 8000
+        authorizationCode:
+          type: string
+          maxLength: 8000
+        nonce:
+          type: string
+          description: The raw nonce. Apple must have been given its SHA-256 hex digest.
+          maxLength: 200
+      required:
+      - authorizationCode
+      - identityToken
+      - nonce
+    Bats:
+      enum:
+      - R
+      - L
+      - S
+      type: string
+    Channel:
+      enum:
+      - email
+      - dm
+      type: string
     ClassCounts:
       type: object
       properties:
@@ -273,6 +547,138 @@ components:
       - divisions
       - name
       - states
+    ContactDirection:
+      enum:
+      - outbound
+      - inbound
+      type: string
+    ContactLog:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+        programId:
+          type: string
+          maxLength: 200
+        staffId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        customStaffId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        coachName:
+          type: string
+          maxLength: 200
+        type:
+          $ref: '#/components/schemas/ContactType'
+        direction:
+          $ref: '#/components/schemas/ContactDirection'
+        date:
+          type: string
+          format: date
+        notes:
+          type: string
+          maxLength: 10000
+        draftId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+      required:
+      - coachName
+      - createdAt
+      - customStaffId
+      - date
+      - direction
+      - draftId
+      - id
+      - notes
+      - programId
+      - staffId
+      - type
+      - updatedAt
+    ContactType:
+      enum:
+      - email
+      - phone
+      - text
+      - dm
+      - visit
+      type: string
+    CustomStaffMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+        programId:
+          type: string
+          maxLength: 200
+        name:
+          type: string
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            pattern: ^([^\s@]+@[^\s@]+)?$
+            maxLength: 200
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 200
+        social:
+          type: string
+          maxLength: 2000
+      required:
+      - email
+      - id
+      - name
+      - phone
+      - programId
+      - social
+      - title
+      - updatedAt
+    Deletion:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/RecordType'
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+      required:
+      - id
+      - type
+      - updatedAt
     Division:
       enum:
       - D1
@@ -280,6 +686,82 @@ components:
       - D3
       - NAIA
       - JUCO
+      type: string
+    Draft:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+        programId:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        staffId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        customStaffId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        coachName:
+          type: string
+          maxLength: 200
+        recipient:
+          type: string
+          maxLength: 2000
+        templateId:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        channel:
+          $ref: '#/components/schemas/Channel'
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 20000
+        aiGenerated:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/DraftStatus'
+        sentAt:
+          type:
+          - integer
+          - 'null'
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+      required:
+      - aiGenerated
+      - body
+      - channel
+      - coachName
+      - customStaffId
+      - id
+      - programId
+      - recipient
+      - sentAt
+      - staffId
+      - status
+      - subject
+      - templateId
+      - updatedAt
+    DraftStatus:
+      enum:
+      - draft
+      - sent
       type: string
     Error:
       type: object
@@ -558,6 +1040,170 @@ components:
       - programCount
       - season
       - sourceName
+    Mode:
+      enum:
+      - highSchool
+      - portal
+      type: string
+    Offer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+        programId:
+          type: string
+          maxLength: 200
+        scholarshipType:
+          $ref: '#/components/schemas/ScholarshipType'
+        amountPerYearUsd:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+        costOfAttendanceUsd:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 999999999
+          minimum: 0
+        nil:
+          type: boolean
+        nilNotes:
+          type: string
+          maxLength: 10000
+        rosterGuarantee:
+          type: boolean
+        deadline:
+          type:
+          - string
+          - 'null'
+          format: date
+        status:
+          $ref: '#/components/schemas/OfferStatus'
+        notes:
+          type: string
+          maxLength: 10000
+        isWritten:
+          type: boolean
+        guaranteedYears:
+          type:
+          - integer
+          - 'null'
+          maximum: 10
+          minimum: 0
+        createdAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+      required:
+      - amountPerYearUsd
+      - costOfAttendanceUsd
+      - createdAt
+      - deadline
+      - guaranteedYears
+      - id
+      - isWritten
+      - nil
+      - nilNotes
+      - notes
+      - programId
+      - rosterGuarantee
+      - scholarshipType
+      - status
+      - updatedAt
+    OfferStatus:
+      enum:
+      - open
+      - accepted
+      - declined
+      - expired
+      type: string
+    PartialSyncChanges:
+      type: object
+      properties:
+        profiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Profile'
+        pipelineEntries:
+          type: array
+          items:
+            $ref: '#/components/schemas/PipelineEntry'
+        contactLogs:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactLog'
+        offers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Offer'
+        templates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Template'
+        drafts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Draft'
+        customStaffMembers:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomStaffMember'
+        alertReads:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlertRead'
+    PipelineEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+        programId:
+          type: string
+          maxLength: 200
+        stage:
+          $ref: '#/components/schemas/Stage'
+        priority:
+          type: integer
+          maximum: 9007199254740991
+          minimum: -9007199254740991
+          format: int64
+        notes:
+          type: string
+          maxLength: 10000
+        followUpDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        createdAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - followUpDate
+      - id
+      - notes
+      - priority
+      - programId
+      - stage
+      - updatedAt
     PitchingLine:
       type: object
       properties:
@@ -670,6 +1316,22 @@ components:
       - position
       - programId
       - season
+    Position:
+      enum:
+      - RHP
+      - LHP
+      - C
+      - 1B
+      - 2B
+      - 3B
+      - SS
+      - LF
+      - CF
+      - RF
+      - OF
+      - UTL
+      - DH
+      type: string
     PositionGroup:
       enum:
       - C
@@ -704,6 +1366,226 @@ components:
       - finalClassShare
       - group
       - playerCount
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+        mode:
+          $ref: '#/components/schemas/Mode'
+        firstName:
+          type: string
+          maxLength: 200
+        lastName:
+          type: string
+          maxLength: 200
+        gradYear:
+          type:
+          - integer
+          - 'null'
+          maximum: 2100
+          minimum: 2000
+        highSchool:
+          type: string
+          maxLength: 200
+        city:
+          type: string
+          maxLength: 200
+        state:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 200
+        contactEmail:
+          oneOf:
+          - type: string
+            pattern: ^([^\s@]+@[^\s@]+)?$
+            maxLength: 200
+          - type: string
+            maxLength: 0
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Position'
+          maxItems: 13
+        bats:
+          $ref: '#/components/schemas/Bats'
+        throws:
+          $ref: '#/components/schemas/Throws'
+        heightIn:
+          type:
+          - integer
+          - 'null'
+          maximum: 120
+          minimum: 0
+        weightLb:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000
+          minimum: 0
+        sixtyYard:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10.0
+          minimum: 5.5
+        exitVelo:
+          type:
+          - integer
+          - 'null'
+          maximum: 150
+          minimum: 0
+        fastballMph:
+          type:
+          - integer
+          - 'null'
+          maximum: 150
+          minimum: 0
+        popTime:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10
+          minimum: 0
+        gpa:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 5.0
+          minimum: 0
+        satScore:
+          type:
+          - integer
+          - 'null'
+          maximum: 1600
+          minimum: 400
+        actScore:
+          type:
+          - integer
+          - 'null'
+          maximum: 36
+          minimum: 1
+        intendedMajor:
+          type: string
+          maxLength: 200
+        videoUrl:
+          oneOf:
+          - type: string
+            pattern: ^(https?://\S+)?$
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        socialUrls:
+          type: array
+          items:
+            type: string
+            title: Social urls
+            pattern: ^(https?://\S+)?$
+            maxLength: 2000
+          maxItems: 20
+        hsCoachName:
+          type: string
+          maxLength: 200
+        hsCoachEmail:
+          oneOf:
+          - type: string
+            pattern: ^([^\s@]+@[^\s@]+)?$
+            maxLength: 200
+          - type: string
+            maxLength: 0
+        hsCoachPhone:
+          type: string
+          maxLength: 200
+        travelTeam:
+          type: string
+          maxLength: 200
+        travelCoachName:
+          type: string
+          maxLength: 200
+        travelCoachEmail:
+          oneOf:
+          - type: string
+            pattern: ^([^\s@]+@[^\s@]+)?$
+            maxLength: 200
+          - type: string
+            maxLength: 0
+        travelCoachPhone:
+          type: string
+          maxLength: 200
+        portalEntryDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        portalWindowClose:
+          type:
+          - string
+          - 'null'
+          format: date
+        commitmentDeadline:
+          type:
+          - string
+          - 'null'
+          format: date
+        currentCollege:
+          type: string
+          maxLength: 200
+        eligibilityYears:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 0
+      required:
+      - actScore
+      - bats
+      - city
+      - commitmentDeadline
+      - contactEmail
+      - currentCollege
+      - eligibilityYears
+      - exitVelo
+      - fastballMph
+      - firstName
+      - gpa
+      - gradYear
+      - heightIn
+      - highSchool
+      - hsCoachEmail
+      - hsCoachName
+      - hsCoachPhone
+      - id
+      - intendedMajor
+      - lastName
+      - mode
+      - phone
+      - popTime
+      - portalEntryDate
+      - portalWindowClose
+      - positions
+      - satScore
+      - sixtyYard
+      - socialUrls
+      - state
+      - throws
+      - travelCoachEmail
+      - travelCoachName
+      - travelCoachPhone
+      - travelTeam
+      - updatedAt
+      - videoUrl
+      - weightLb
     ProgramDetail:
       type: object
       properties:
@@ -800,6 +1682,15 @@ components:
       - staff
       - state
       - websiteUrl
+    ProgramDetailList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProgramDetail'
+      required:
+      - results
     ProgramFilters:
       type: object
       properties:
@@ -947,6 +1838,34 @@ components:
       - shortName
       - state
       - websiteUrl
+    RecordType:
+      enum:
+      - profiles
+      - pipelineEntries
+      - contactLogs
+      - offers
+      - templates
+      - drafts
+      - customStaffMembers
+      - alertReads
+      type: string
+    Rejection:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/RecordType'
+        id:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - fields
+      - id
+      - type
     RosterHitting:
       type: object
       properties:
@@ -1016,6 +1935,39 @@ components:
       - isOfficial
       - pitching
       - sourceName
+    ScholarshipType:
+      enum:
+      - athletic
+      - academic
+      - combined
+      - walkOn
+      - preferredWalkOn
+      type: string
+    SessionResponse:
+      type: object
+      properties:
+        token:
+          type: string
+        accountId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          readOnly: true
+          description: Empty if Apple shared no verified address.
+      required:
+      - accountId
+      - email
+      - token
+    SignInEmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 200
+      required:
+      - email
     StaffMember:
       type: object
       properties:
@@ -1068,6 +2020,16 @@ components:
       - head
       - recruiting
       - other
+      type: string
+    Stage:
+      enum:
+      - researching
+      - contacted
+      - inConversation
+      - visited
+      - offered
+      - committed
+      - declined
       type: string
     StatPosition:
       enum:
@@ -1140,6 +2102,148 @@ components:
       - WI
       - WY
       type: string
+    SyncChanges:
+      type: object
+      properties:
+        profiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Profile'
+        pipelineEntries:
+          type: array
+          items:
+            $ref: '#/components/schemas/PipelineEntry'
+        contactLogs:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactLog'
+        offers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Offer'
+        templates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Template'
+        drafts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Draft'
+        customStaffMembers:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomStaffMember'
+        alertReads:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlertRead'
+      required:
+      - alertReads
+      - contactLogs
+      - customStaffMembers
+      - drafts
+      - offers
+      - pipelineEntries
+      - profiles
+      - templates
+    SyncRequest:
+      type: object
+      properties:
+        cursor:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        epoch:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        changes:
+          $ref: '#/components/schemas/PartialSyncChanges'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+      required:
+      - cursor
+    SyncResponse:
+      type: object
+      properties:
+        cursor:
+          type: integer
+        epoch:
+          type: string
+        hasMore:
+          type: boolean
+        changes:
+          $ref: '#/components/schemas/SyncChanges'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+      required:
+      - changes
+      - cursor
+      - deletions
+      - epoch
+      - hasMore
+      - rejections
+    Template:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: integer
+          maximum: 253402300799999
+          minimum: 0
+          format: int64
+        name:
+          type: string
+          maxLength: 200
+        channel:
+          $ref: '#/components/schemas/Channel'
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 20000
+      required:
+      - body
+      - channel
+      - id
+      - name
+      - subject
+      - updatedAt
+    Throws:
+      enum:
+      - R
+      - L
+      type: string
+    VerifyEmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 200
+        token:
+          type: string
+          description: The token from the link.
+          maxLength: 200
+        code:
+          type: string
+          description: The code, as typed.
+          maxLength: 200
+      required:
+      - email
   securitySchemes:
     tokenAuth:
       type: http

@@ -1045,6 +1045,8 @@ components:
       - highSchool
       - portal
       type: string
+    'Null':
+      type: 'null'
     Offer:
       type: object
       properties:
@@ -1296,9 +1298,13 @@ components:
         playerLabel:
           type: string
         position:
-          $ref: '#/components/schemas/StatPosition'
+          oneOf:
+          - $ref: '#/components/schemas/StatPosition'
+          - $ref: '#/components/schemas/Null'
         class:
-          $ref: '#/components/schemas/ClassYear'
+          oneOf:
+          - $ref: '#/components/schemas/ClassYear'
+          - $ref: '#/components/schemas/Null'
         hitting:
           oneOf:
           - $ref: '#/components/schemas/HittingLine'
@@ -1416,9 +1422,13 @@ components:
             $ref: '#/components/schemas/Position'
           maxItems: 13
         bats:
-          $ref: '#/components/schemas/Bats'
+          oneOf:
+          - $ref: '#/components/schemas/Bats'
+          - $ref: '#/components/schemas/Null'
         throws:
-          $ref: '#/components/schemas/Throws'
+          oneOf:
+          - $ref: '#/components/schemas/Throws'
+          - $ref: '#/components/schemas/Null'
         heightIn:
           type:
           - integer

@@ -31,7 +31,9 @@ INSTALLED_APPS = [
     "stats",
     "analytics",
     "drafting",
-    "django.contrib.admin",
+    "alerts",
+    "maintenance",
+    "maintenance.apps.MaintainerAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.messages",
@@ -161,7 +163,10 @@ CELERY_BEAT_SCHEDULE = {
         "accounts.tasks.send_pending_sign_in_emails": timedelta(seconds=30),
         "accounts.tasks.purge_deleted_accounts": timedelta(hours=1),
         "accounts.tasks.delete_expired_credentials": timedelta(hours=1),
+        "alerts.tasks.send_pending_pushes": timedelta(minutes=1),
+        "alerts.tasks.check_push_receipts": timedelta(minutes=5),
         "analytics.tasks.delete_expired_events": timedelta(hours=1),
+        "maintenance.tasks.process_queued_uploads": timedelta(minutes=1),
     }.items()
 }
 

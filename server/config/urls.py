@@ -1,3 +1,4 @@
+from django.contrib import admin
 from django.urls import include, path
 
 urlpatterns = [
@@ -7,6 +8,9 @@ urlpatterns = [
     path("", include("recruiting.urls")),
     path("", include("directory.urls")),
     path("", include("stats.urls")),
+    path("", include("drafting.urls")),
+    path("", include("alerts.urls")),
+    path("admin/", admin.site.urls),
 ]
 
 handler400 = "core.views.handle_bad_request"

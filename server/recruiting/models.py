@@ -45,6 +45,9 @@ class VersionedRow(models.Model):
         abstract = True
         indexes = [models.Index(fields=["user", "version"], name="%(class)s_version")]
 
+    def __str__(self) -> str:
+        return str(self.id)
+
 
 class Tombstone(VersionedRow):
     pk = models.CompositePrimaryKey("user_id", "id", "record_type")

@@ -20,6 +20,101 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /ai/draft:
+    post:
+      operationId: generateDraft
+      description: Generate an email or direct message to a coach. Neither the request
+        nor the draft is stored.
+      tags:
+      - ai
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DraftRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GeneratedDraft'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '502':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '504':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ai/status:
+    get:
+      operationId: getDraftingStatus
+      description: Report how many drafts remain today and whether a model is configured.
+      tags:
+      - ai
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DraftingStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /alerts:
+    get:
+      operationId: listAlerts
+      description: List the alerts published since each school joined the player's
+        pipeline, newest first.
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /analytics/events:
     post:
       operationId: recordAnalyticsEvents
@@ -119,6 +214,45 @@ paths:
       description: End this device's session, with its push token and socket.
       tags:
       - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /devices/current:
+    put:
+      operationId: registerDevice
+      description: Send pushes to this token until the session ends.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Device'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unregisterDevice
+      description: Stop pushes to this session's device.
+      tags:
+      - devices
       security:
       - tokenAuth: []
       responses:
@@ -418,6 +552,55 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Alert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        programId:
+          type: string
+        programName:
+          type: string
+        programColor:
+          type: string
+        oldStaffId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        newStaffId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        title:
+          type: string
+        message:
+          type: string
+        publishedAt:
+          type: integer
+          format: int64
+          readOnly: true
+      required:
+      - id
+      - message
+      - newStaffId
+      - oldStaffId
+      - programColor
+      - programId
+      - programName
+      - publishedAt
+      - title
+    AlertList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+      required:
+      - results
     AlertRead:
       type: object
       properties:
@@ -679,6 +862,15 @@ components:
       - id
       - type
       - updatedAt
+    Device:
+      type: object
+      properties:
+        pushToken:
+          type: string
+          maxLength: 200
+          pattern: ^Expo(nent)?PushToken\[[!-~]+\]$
+      required:
+      - pushToken
     Division:
       enum:
       - D1
@@ -758,11 +950,205 @@ components:
       - subject
       - templateId
       - updatedAt
+    DraftProfile:
+      type: object
+      description: The profile fields that may reach the model. Any other field in
+        the request is discarded.
+      properties:
+        mode:
+          $ref: '#/components/schemas/Mode'
+        firstName:
+          type: string
+          maxLength: 200
+        lastName:
+          type: string
+          maxLength: 200
+        gradYear:
+          type:
+          - integer
+          - 'null'
+          maximum: 2100
+          minimum: 2000
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Position'
+          maxItems: 13
+        bats:
+          oneOf:
+          - $ref: '#/components/schemas/Bats'
+          - $ref: '#/components/schemas/Null'
+        throws:
+          oneOf:
+          - $ref: '#/components/schemas/Throws'
+          - $ref: '#/components/schemas/Null'
+        heightIn:
+          type:
+          - integer
+          - 'null'
+          maximum: 120
+          minimum: 0
+        weightLb:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000
+          minimum: 0
+        fastballMph:
+          type:
+          - integer
+          - 'null'
+          maximum: 150
+          minimum: 0
+        exitVelo:
+          type:
+          - integer
+          - 'null'
+          maximum: 150
+          minimum: 0
+        sixtyYard:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10.0
+          minimum: 5.5
+        popTime:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10
+          minimum: 0
+        highSchool:
+          type: string
+          maxLength: 200
+        travelTeam:
+          type: string
+          maxLength: 200
+        city:
+          type: string
+          maxLength: 200
+        state:
+          type: string
+          maxLength: 200
+        gpa:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 5.0
+          minimum: 0
+        satScore:
+          type:
+          - integer
+          - 'null'
+          maximum: 1600
+          minimum: 400
+        actScore:
+          type:
+          - integer
+          - 'null'
+          maximum: 36
+          minimum: 1
+        intendedMajor:
+          type: string
+          maxLength: 200
+        videoUrl:
+          oneOf:
+          - type: string
+            pattern: ^(https?://\S+)?$
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        currentCollege:
+          type: string
+          maxLength: 200
+        eligibilityYears:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 0
+        portalEntryDate:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - actScore
+      - bats
+      - city
+      - currentCollege
+      - eligibilityYears
+      - exitVelo
+      - fastballMph
+      - firstName
+      - gpa
+      - gradYear
+      - heightIn
+      - highSchool
+      - intendedMajor
+      - lastName
+      - mode
+      - popTime
+      - portalEntryDate
+      - positions
+      - satScore
+      - sixtyYard
+      - state
+      - throws
+      - travelTeam
+      - videoUrl
+      - weightLb
+    DraftRequest:
+      type: object
+      properties:
+        channel:
+          $ref: '#/components/schemas/Channel'
+        tone:
+          $ref: '#/components/schemas/Tone'
+        profile:
+          $ref: '#/components/schemas/DraftProfile'
+        programName:
+          type: string
+          maxLength: 200
+        coachName:
+          type: string
+          maxLength: 200
+        coachTitle:
+          type: string
+          maxLength: 200
+      required:
+      - channel
+      - coachName
+      - coachTitle
+      - profile
+      - programName
+      - tone
     DraftStatus:
       enum:
       - draft
       - sent
       type: string
+    DraftingStatus:
+      type: object
+      properties:
+        limit:
+          type: integer
+        remaining:
+          type: integer
+        resetsAt:
+          type: integer
+          format: int64
+          readOnly: true
+        isModelConfigured:
+          type: boolean
+      required:
+      - isModelConfigured
+      - limit
+      - remaining
+      - resetsAt
     Error:
       type: object
       properties:
@@ -834,6 +1220,28 @@ components:
       - camp
       - showcase
       type: string
+    GeneratedDraft:
+      type: object
+      properties:
+        limit:
+          type: integer
+        remaining:
+          type: integer
+        resetsAt:
+          type: integer
+          format: int64
+          readOnly: true
+        subject:
+          type: string
+          description: Empty for a direct message.
+        body:
+          type: string
+      required:
+      - body
+      - limit
+      - remaining
+      - resetsAt
+      - subject
     Health:
       type: object
       properties:
@@ -2236,6 +2644,12 @@ components:
       enum:
       - R
       - L
+      type: string
+    Tone:
+      enum:
+      - professional
+      - friendly
+      - confident
       type: string
     VerifyEmailRequest:
       type: object

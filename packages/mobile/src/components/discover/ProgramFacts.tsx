@@ -1,0 +1,22 @@
+import { AppText } from '@/components/common/AppText';
+import { formatConference, formatLocation, type ProgramSummary } from '@/domain/programs';
+import { joinFacts } from '@/domain/text';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+interface ProgramFactsProps {
+    program: ProgramSummary;
+}
+
+/** Inline text for the subtitle of a ListRow. A line that is too long wraps before the location, not inside it. */
+export function ProgramFacts({ program }: ProgramFactsProps) {
+    const location = formatLocation(program).replaceAll(' ', NO_BREAK_SPACE);
+    return (
+        <>
+            <AppText variant="captionStrong" color="muted">
+                {program.division}
+            </AppText>
+            {` · ${joinFacts([formatConference(program.conference), location])}`}
+        </>
+    );
+}

@@ -13,7 +13,7 @@ class StateField(serializers.CharField):
     def to_internal_value(self, data: str) -> str:
         state = super().to_internal_value(data).upper()
         if state not in STATE_NAMES:
-            raise serializers.ValidationError("Enter a two-letter US postal code, such as TX.")
+            raise serializers.ValidationError("Enter a two-letter postal code, such as TX.")
         return state
 
 

@@ -3,6 +3,7 @@ STATE_NAMES = {
     "AK": "Alaska",
     "AZ": "Arizona",
     "AR": "Arkansas",
+    "BC": "British Columbia",
     "CA": "California",
     "CO": "Colorado",
     "CT": "Connecticut",

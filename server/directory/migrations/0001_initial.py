@@ -48,6 +48,7 @@ class Migration(migrations.Migration):
                             ("AK", "Alaska"),
                             ("AZ", "Arizona"),
                             ("AR", "Arkansas"),
+                            ("BC", "British Columbia"),
                             ("CA", "California"),
                             ("CO", "Colorado"),
                             ("CT", "Connecticut"),

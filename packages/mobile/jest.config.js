@@ -1,0 +1,39 @@
+const ES_MODULE_PACKAGES = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    'standard-navigation',
+    '@gorhom',
+    '@shopify/flash-list',
+    '@reduxjs/toolkit',
+    'react-redux',
+    'immer',
+    'uuid',
+];
+
+function createProject(platform) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        testEnvironment: '<rootDir>/test/environment.js',
+        testMatch: ['<rootDir>/{src,dev}/**/__tests__/**/*.test.{ts,tsx}'],
+        setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+        modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
+        transformIgnorePatterns: [
+            `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+            '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+        ],
+        moduleNameMapper: {
+            '^@/(.*)$': '<rootDir>/src/$1',
+            '^@dev/(.*)$': '<rootDir>/dev/$1',
+            '^@test/(.*)$': '<rootDir>/test/$1',
+        },
+    };
+}
+
+module.exports = {
+    projects: [createProject('ios'), createProject('android')],
+    // The first screen test of a worker also transforms React Native.
+    testTimeout: 180_000,
+};

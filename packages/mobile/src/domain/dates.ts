@@ -1,0 +1,57 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A day on the player's calendar, as `YYYY-MM-DD`. It has no time zone, and two values compare as strings. */
+export type CalendarDate = string;
+
+const MAX_RELATIVE_DAY_COUNT = 6;
+
+/** Returns the day on which `instant` falls in the phone's time zone. */
+export function toCalendarDate(instant: Date | number): CalendarDate {
+    return format(instant, 'yyyy-MM-dd');
+}
+
+/** Returns the start of `date` in the phone's time zone. */
+export function parseCalendarDate(date: CalendarDate): Date {
+    return parseISO(date);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+    return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+/** The result is negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+    return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+}
+
+export function getCalendarYear(date: CalendarDate): number {
+    return Number(date.slice(0, 4));
+}
+
+/** Formats `date` with a date-fns `pattern`. */
+export function formatCalendarDate(date: CalendarDate, pattern: string): string {
+    return format(parseCalendarDate(date), pattern);
+}
+
+/** "Jan 7", or "Jan 7, 2026" outside the year of `today`. */
+export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
+    return formatCalendarDate(date, getCalendarYear(date) === getCalendarYear(today) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** "January 7, 2027" */
+export function formatLongDate(date: CalendarDate): string {
+    return formatCalendarDate(date, 'MMMM d, yyyy');
+}
+
+/** "today", "yesterday", "tomorrow", "3 days ago" or "in 3 days" within a week of `today`, otherwise the short date. */
+export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
+    const dayCount = countDaysBetween(today, date);
+    if (Math.abs(dayCount) > MAX_RELATIVE_DAY_COUNT) return formatShortDate(date, today);
+    if (dayCount === 0) return 'today';
+    if (dayCount === -1) return 'yesterday';
+    if (dayCount === 1) return 'tomorrow';
+    return dayCount < 0 ? `${-dayCount} days ago` : `in ${dayCount} days`;
+}

@@ -1,0 +1,44 @@
+import type { components } from '@/services/api.generated';
+
+import { joinFacts } from './text';
+
+export type Division = components['schemas']['Division'];
+export type ProgramSummary = components['schemas']['ProgramSummary'];
+export type ProgramDetail = components['schemas']['ProgramDetail'];
+export type StaffMember = components['schemas']['StaffMember'];
+export type ProgramEvent = components['schemas']['Event'];
+
+export interface PublishedCost {
+    amountUsd: number;
+    /** "In-state cost", "Out-of-state cost", or "Yearly cost" if residency does not change it. */
+    label: string;
+    /** The academic year, such as "2024-25". */
+    year: string;
+}
+
+/** "Lone Star Conference" becomes "Lone Star". */
+export function formatConference(conference: string | null): string {
+    return (conference ?? '').replace(/ Conference$/, '');
+}
+
+/** "San Angelo, TX" */
+export function formatLocation(program: Pick<ProgramSummary, 'city' | 'state'>): string {
+    return [program.city, program.state].filter(Boolean).join(', ');
+}
+
+/** "D2 · Lone Star · San Angelo, TX" */
+export function formatProgramFacts(program: ProgramSummary): string {
+    return joinFacts([program.division, formatConference(program.conference), formatLocation(program)]);
+}
+
+/** Returns the cost that applies to a resident of `homeState`. A blank `homeState` gets the out-of-state cost. */
+export function getPublishedCost(program: ProgramSummary, homeState: string): PublishedCost | null {
+    const isResident = homeState === program.state;
+    const amountUsd = isResident ? program.costInStateUsd : program.costOutOfStateUsd;
+    if (amountUsd === null) {
+        return null;
+    }
+    const residencyLabel = isResident ? 'In-state cost' : 'Out-of-state cost';
+    const label = program.costInStateUsd === program.costOutOfStateUsd ? 'Yearly cost' : residencyLabel;
+    return { amountUsd, label, year: program.costYear ?? '' };
+}

@@ -1,0 +1,28 @@
+import { LinkifyIt } from 'linkify-it';
+
+import { findRanges, type TextRange } from './textRanges';
+
+export interface Link extends TextRange {
+    url: string;
+}
+
+const linkify = new LinkifyIt({ fuzzyLink: true, fuzzyEmail: false }).add('ftp:', null).add('mailto:', null).add('//', null);
+
+const URL_WITH_DOTTED_HOST_PATTERN = /^https?:\/\/[^/?#]+\.[^/?#]/i;
+// Without "www." or a path, a missing space ("my coach.He") or part of an email address would count as a link.
+const SCHEMELESS_URL_PATTERN = /^www\.|^[^/:]+\//i;
+
+/** Finds http(s) links. A link typed without its scheme gets `https://` in `url`. */
+export function findLinks(text: string): Link[] {
+    return (linkify.match(text) ?? [])
+        .filter(({ schema, raw }) => (schema ? URL_WITH_DOTTED_HOST_PATTERN : SCHEMELESS_URL_PATTERN).test(raw))
+        .map(({ schema, raw, index, lastIndex }) => ({ start: index, end: lastIndex, url: schema ? raw : `https://${raw}` }));
+}
+
+/** Finds text that starts like a URL but that `findLinks` rejects, such as `https://youtube`. */
+export function findMalformedUrls(text: string): string[] {
+    const links = findLinks(text);
+    return findRanges(text, /https?:\/\S*/gi)
+        .filter(({ start }) => !links.some((link) => link.start <= start && start < link.end))
+        .map(({ start, end }) => text.slice(start, end));
+}

@@ -1,0 +1,5 @@
+import { OutreachScreen } from '@/components/outreach/OutreachScreen';
+
+export default function OutreachRoute() {
+    return <OutreachScreen />;
+}

@@ -1,0 +1,84 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { FormScreen } from '@/components/common/FormScreen';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Row } from '@/components/common/Row';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { countBatchItems, formatBatchProgress, type BatchItem, type OutreachBatch } from '@/domain/outreach/batch';
+import { convertDraftToComposition } from '@/domain/outreach/composition';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
+import { changeBatchItem, shareBatchReplacement, skipRemainingSchools } from '@/state/outreach/batchThunks';
+import { selectRecordById } from '@/state/records/recordSelectors';
+
+import { ComposeForm } from '../compose/ComposeForm';
+import { ComposeMenu } from '../compose/ComposeMenu';
+import { SendFooter } from '../compose/SendFooter';
+import { useComposer } from '../compose/useComposer';
+import { useSendMessage } from '../compose/useSendMessage';
+
+interface BatchStepProps {
+    batch: OutreachBatch;
+    item: BatchItem;
+}
+
+/** Composes the message to one school of `batch`. Marking its draft as sent moves the batch on. */
+export function BatchStep({ batch, item }: BatchStepProps) {
+    const { programId } = item;
+    const dispatch = useAppDispatch();
+    const services = useServices();
+    const savedDraft = useAppSelector((state) => (item.draftId ? selectRecordById(state, 'drafts', item.draftId) : undefined));
+    const [newDraftId] = useState(() => services.createUuid());
+    const newComposition = { draftId: newDraftId, programId, coachId: null, templateId: batch.templateId, editedMessage: null };
+    const composer = useComposer(savedDraft ? convertDraftToComposition(savedDraft) : newComposition, batch.sharedReplacements);
+    const { isSending, sendMessage, markAsSent } = useSendMessage(composer);
+
+    const { draftId } = composer.composition;
+    useEffect(() => dispatch(changeBatchItem(programId, { draftId })), [dispatch, programId, draftId]);
+
+    const menu = (
+        <ComposeMenu
+            title={`School ${formatBatchProgress(batch)}`}
+            subtitle="Close any time and resume from Outreach."
+            sendBlocker={composer.sendBlocker}
+            destructiveAction={{
+                label: 'Skip the rest',
+                icon: 'skip-forward-outline',
+                onPress: () => dispatch(skipRemainingSchools()),
+            }}
+            onMarkAsSent={markAsSent}
+        />
+    );
+    const header = (
+        <ScreenHeader title={composer.program?.shortName ?? 'Write to coach'} navigation="close" actions={menu}>
+            <Row gap="md">
+                <View style={styles.progress}>
+                    <ProgressBar label="Schools done" progress={1 - countBatchItems(batch, 'pending') / batch.items.length} />
+                </View>
+                <AppText isTabular variant="captionStrong">
+                    {formatBatchProgress(batch)}
+                </AppText>
+            </Row>
+        </ScreenHeader>
+    );
+    const handleSkip = () => dispatch(changeBatchItem(programId, { status: 'skipped' }));
+
+    return (
+        <FormScreen
+            header={header}
+            footer={<SendFooter composer={composer} isSending={isSending} onSend={sendMessage} onSkip={handleSkip} />}
+        >
+            <ComposeForm
+                isSchoolFixed
+                composer={composer}
+                onReplaceInBatch={(placeholderText, replacement) => dispatch(shareBatchReplacement(placeholderText, replacement))}
+            />
+        </FormScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    progress: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { FormScreen } from '@/components/common/FormScreen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import type { Composition } from '@/domain/outreach/composition';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
+import { selectRecordById } from '@/state/records/recordSelectors';
+
+import { ComposeForm } from './ComposeForm';
+import { ComposeMenu } from './ComposeMenu';
+import { SendFooter } from './SendFooter';
+import { useComposer } from './useComposer';
+import { useSendMessage, type SendOutcome } from './useSendMessage';
+
+interface SingleMessageComposerProps {
+    initialComposition: Composition;
+}
+
+export function SingleMessageComposer({ initialComposition }: SingleMessageComposerProps) {
+    const goBack = useGoBack();
+    const showSnackbar = useSnackbar();
+    const showUndo = useUndoSnackbar();
+    const composer = useComposer(initialComposition);
+    const isSaved = useAppSelector((state) => selectRecordById(state, 'drafts', composer.composition.draftId) !== undefined);
+
+    const handleSent = (outcome: SendOutcome) => {
+        goBack();
+        showSnackbar(outcome === 'logged' ? 'Sent and logged' : 'Marked as sent');
+    };
+    const { isSending, sendMessage, markAsSent } = useSendMessage(composer, handleSent);
+
+    const handleDelete = () => {
+        goBack();
+        showUndo('Draft deleted', composer.deleteDraft());
+    };
+
+    const menu = isSaved && (
+        <ComposeMenu
+            title="Draft saved"
+            subtitle="You’ll find it under Outreach, in History."
+            sendBlocker={composer.sendBlocker}
+            destructiveAction={{ label: 'Delete draft', icon: 'trash-can-outline', onPress: handleDelete }}
+            onMarkAsSent={markAsSent}
+        />
+    );
+
+    return (
+        <FormScreen
+            header={<ScreenHeader title="Write to coach" navigation="close" actions={menu} />}
+            footer={<SendFooter composer={composer} isSending={isSending} onSend={sendMessage} />}
+        >
+            <ComposeForm composer={composer} />
+        </FormScreen>
+    );
+}

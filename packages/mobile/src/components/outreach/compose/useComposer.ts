@@ -1,0 +1,104 @@
+import { useState } from 'react';
+
+import { toCoachReference } from '@/domain/coaches';
+import {
+    applyChangeKeepingEdits,
+    buildDraftFields,
+    restartComposition,
+    type Composition,
+    type CompositionChange,
+    type DraftFields,
+    type EditedMessage,
+} from '@/domain/outreach/composition';
+import { getCoachAddress, type Message } from '@/domain/outreach/message';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useServices } from '@/hooks/useServices';
+import { deleteRecord } from '@/state/records/recordThunks';
+
+import { useDraftAutosave } from './useDraftAutosave';
+import { useResolvedMessage } from './useResolvedMessage';
+
+export type Composer = ReturnType<typeof useComposer>;
+
+/** Holds one message while it is written. `sharedReplacements` maps placeholders to text entered for a whole batch. */
+export function useComposer(initialComposition: Composition, sharedReplacements: Record<string, string> = {}) {
+    const dispatch = useAppDispatch();
+    const services = useServices();
+    const { confirm } = useConfirm();
+    const { scheduleSave, flushSave } = useDraftAutosave();
+    const [choices, setChoices] = useState(initialComposition);
+    // The states that AI drafts replaced, latest first. Any other change clears it.
+    const [undoStack, setUndoStack] = useState<Composition[]>([]);
+    const resolved = useResolvedMessage(choices, sharedReplacements);
+    const { coach, template, message } = resolved;
+    const composition: Composition = { ...choices, templateId: template?.id ?? null };
+
+    const updateComposition = (next: Composition, nextUndoStack: Composition[] = []) => {
+        setChoices(next);
+        setUndoStack(nextUndoStack);
+        if (next.editedMessage) scheduleSave(buildDraftFields(next, next.editedMessage));
+    };
+
+    const buildEditedMessage = (changes: Partial<EditedMessage>): EditedMessage => {
+        const previous = composition.editedMessage ?? { ...toCoachReference(null), aiGenerated: false };
+        return { ...previous, ...(coach && toCoachReference(coach)), ...message, ...changes };
+    };
+
+    const editMessage = (changes: Partial<Message>) =>
+        updateComposition({ ...composition, editedMessage: buildEditedMessage(changes) });
+
+    const requestChange = async (change: CompositionChange) => {
+        const changed = applyChangeKeepingEdits(composition, change);
+        if (changed) return updateComposition(changed);
+
+        const coachName = composition.editedMessage?.coachName;
+        const isConfirmed = await confirm({
+            title: 'Start a new message?',
+            message: `Your edits won’t carry over. This message${coachName ? ` to ${coachName}` : ''} stays in History as a draft.`,
+            confirmLabel: 'Start new message',
+            cancelLabel: 'Keep editing',
+        });
+        if (!isConfirmed) return;
+        flushSave();
+        updateComposition(restartComposition(composition, change, services.createUuid()));
+    };
+
+    const insertGeneratedMessage = (generated: Message) => {
+        const editedMessage = buildEditedMessage({ ...generated, aiGenerated: true });
+        updateComposition({ ...composition, templateId: null, editedMessage }, [composition, ...undoStack]);
+    };
+
+    const deleteDraft = () => {
+        flushSave();
+        return dispatch(deleteRecord('drafts', composition.draftId));
+    };
+
+    const undoGeneration = () => {
+        const [previous, ...earlier] = undoStack;
+        if (!previous) return;
+        if (previous.editedMessage === null) deleteDraft();
+        updateComposition(previous, earlier);
+    };
+
+    /** Saves the text and recipient that are on screen, edited or not, and returns them. */
+    const saveForSending = (): DraftFields => {
+        const recipient = (coach && getCoachAddress(coach, message.channel)) ?? '';
+        const draft = { ...buildDraftFields(composition, buildEditedMessage({})), recipient };
+        scheduleSave(draft);
+        flushSave();
+        return draft;
+    };
+
+    return {
+        ...resolved,
+        composition,
+        canUndoGeneration: undoStack.length > 0,
+        editMessage,
+        requestChange,
+        insertGeneratedMessage,
+        undoGeneration,
+        saveForSending,
+        deleteDraft,
+    };
+}

@@ -1,0 +1,62 @@
+import { getCoachId } from '@/domain/coaches';
+import type { Composition } from '@/domain/outreach/composition';
+import { chooseDefaultCoach } from '@/domain/outreach/defaultCoach';
+import { buildMergeValues, getSchoolName } from '@/domain/outreach/mergeValues';
+import { mapMessageText, renderMessage } from '@/domain/outreach/message';
+import { listMessageWarnings } from '@/domain/outreach/messageWarnings';
+import { listMissingItems } from '@/domain/outreach/missingInfo';
+import { fillPlaceholders, replacePlaceholders } from '@/domain/outreach/placeholders';
+import { findSendBlocker } from '@/domain/outreach/sendBlocker';
+import { findTemplate, getIntroductionTemplate } from '@/domain/outreach/templateCatalog';
+import { getContactNotice } from '@/domain/pipeline/contactRules';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useCoaches } from '@/hooks/useCoaches';
+import { useProgram } from '@/hooks/useProgram';
+import { selectToday } from '@/state/device/deviceSelectors';
+import { selectPipelineSchools } from '@/state/pipeline/pipelineSelectors';
+import { selectContactLogs, selectProfile, selectTemplates } from '@/state/records/recordSelectors';
+
+/** Derives the recipient, the current text and its problems from `composition` and the store. */
+export function useResolvedMessage(composition: Composition, sharedReplacements: Record<string, string>) {
+    const { programId, editedMessage } = composition;
+    const profile = useAppSelector(selectProfile);
+    const today = useAppSelector(selectToday);
+    const ownTemplates = useAppSelector(selectTemplates);
+    const programLogs = useAppSelector(selectContactLogs).filter((log) => log.programId === programId);
+    const otherSchools = useAppSelector(selectPipelineSchools).filter((school) => school.programId !== programId);
+    const programQuery = useProgram(programId);
+    const { program, hasDetail, isFetching } = programQuery;
+    const coaches = useCoaches(programId);
+
+    const chosenTemplate = findTemplate(composition.templateId, ownTemplates);
+    const template = chosenTemplate ?? getIntroductionTemplate(profile);
+    const source = editedMessage ?? template;
+
+    // Text that was written for a coach never falls back to another one, even after that coach leaves the staff.
+    const addressedCoachId = editedMessage && getCoachId(editedMessage);
+    const defaultCoach = addressedCoachId ? null : chooseDefaultCoach(coaches, programLogs, source.channel);
+    const coach = coaches.find(({ id }) => id === (addressedCoachId ?? composition.coachId)) ?? defaultCoach;
+
+    const values = buildMergeValues({ profile, program, coach, today });
+    const mergedMessage = editedMessage
+        ? mapMessageText(source, (text) => fillPlaceholders(text, values))
+        : renderMessage(source, values);
+    const message = mapMessageText(mergedMessage, (text) => replacePlaceholders(text, sharedReplacements));
+    const otherSchoolNames = otherSchools.map(({ name }) => getSchoolName({ shortName: name }));
+
+    return {
+        program,
+        programQuery,
+        isStaffLoading: !hasDetail && isFetching,
+        coaches,
+        coach,
+        /** Null for an AI draft, and for a draft whose template was deleted. */
+        template: editedMessage ? chosenTemplate : template,
+        message,
+        departedCoachName: hasDetail && addressedCoachId && !coach ? editedMessage.coachName : null,
+        missingItems: listMissingItems(message, profile),
+        warnings: listMessageWarnings(message, values, otherSchoolNames),
+        contactNotice: getContactNotice({ profile, division: program?.division, today }),
+        sendBlocker: findSendBlocker({ programId, coach, message }),
+    };
+}

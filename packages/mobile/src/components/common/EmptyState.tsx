@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/styles/palettes';
 import { spacing } from '@/styles/tokens';
@@ -9,8 +9,6 @@ import { Button } from './Button';
 import { FieldIllustration } from './FieldIllustration';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-
-const MAX_ILLUSTRATION_WIDTH = 210;
 
 interface EmptyStateProps {
     title: string;
@@ -24,14 +22,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, icon, iconTone, action, children }: EmptyStateProps) {
-    const { height } = useWindowDimensions();
     return (
         <View style={styles.container}>
-            {icon ? (
-                <IconCircle icon={icon} tone={iconTone} size={64} />
-            ) : (
-                <FieldIllustration width={Math.min(MAX_ILLUSTRATION_WIDTH, height / 4)} />
-            )}
+            {icon ? <IconCircle icon={icon} tone={iconTone} size={64} /> : <FieldIllustration />}
             <AppText role="heading" variant={icon ? 'title' : 'figure'} align="center" style={styles.title}>
                 {title}
             </AppText>

@@ -1,15 +1,14 @@
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useAppTheme } from '@/styles/theme';
 
+const MAX_WIDTH = 210;
 const ASPECT_RATIO = 210 / 160;
 
-interface FieldIllustrationProps {
-    width: number;
-}
-
-export function FieldIllustration({ width }: FieldIllustrationProps) {
+export function FieldIllustration() {
     const { colors } = useAppTheme();
+    const width = Math.min(MAX_WIDTH, useWindowDimensions().height / 4);
     return (
         <Svg aria-hidden width={width} height={width / ASPECT_RATIO} viewBox="0 0 210 160">
             <Path d="M105 156 1 52a130 130 0 0 1 208 0Z" fill={colors.outfield} />

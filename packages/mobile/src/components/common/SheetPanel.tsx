@@ -1,9 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useAppTheme } from '@/styles/theme';
 import { centeredContent, radius, spacing } from '@/styles/tokens';
@@ -41,18 +42,12 @@ export function SheetPanel({ isVisible, onDismiss, isFullHeight, hasUnsavedChang
             onDismiss();
         }
     };
-    const handleBackPress = useEffectEvent(() => {
-        void requestDismiss();
-        return true;
-    });
+    useAndroidBack(isVisible, requestDismiss);
 
     useEffect(() => {
         if (!isVisible) {
             sheetRef.current?.forceClose();
-            return;
         }
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-        return () => subscription.remove();
     }, [isVisible]);
 
     return (
@@ -67,7 +62,7 @@ export function SheetPanel({ isVisible, onDismiss, isFullHeight, hasUnsavedChang
                     role="button"
                     aria-label="Dismiss"
                     onPress={requestDismiss}
-                    disabled={!isVisible}
+
                     style={StyleSheet.absoluteFill}
                 />
             </Animated.View>
@@ -92,6 +87,8 @@ export function SheetPanel({ isVisible, onDismiss, isFullHeight, hasUnsavedChang
                     <SheetLayout {...content} onHeightChange={setContentHeight} />
                 </BottomSheet>
             </View>
+            {/* Absorbs taps during the closing animation, so that a double tap cannot submit twice. */}
+            {!isVisible && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         </View>
     );
 }

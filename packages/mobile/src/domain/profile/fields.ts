@@ -64,3 +64,8 @@ export function isProfileSection(value: string | undefined): value is ProfileSec
 export function isProfileField(value: string | undefined): value is ProfileField {
     return value !== undefined && Object.keys(PROFILE_FIELDS).includes(value);
 }
+
+/** Returns the route of the editor that holds `field`, with that field focused. */
+export function getProfileFieldPath(field: ProfileField) {
+    return `/profile/${PROFILE_FIELDS[field].section}?field=${field}` as const;
+}

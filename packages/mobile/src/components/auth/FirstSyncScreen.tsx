@@ -1,0 +1,34 @@
+import { Button } from '@/components/common/Button';
+import { ErrorState } from '@/components/common/ErrorState';
+import { SYNC_FAILURE_TEXT } from '@/components/sync/syncText';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { selectIsOnline } from '@/state/device/deviceSelectors';
+import { signOut } from '@/state/session/sessionThunks';
+import { selectSyncFailure } from '@/state/sync/syncSelectors';
+
+import { StatusScreen } from './StatusScreen';
+import { WaitingState } from './WaitingState';
+
+export function FirstSyncScreen() {
+    const dispatch = useAppDispatch();
+    const failure = useAppSelector((state) => (selectIsOnline(state) ? selectSyncFailure(state) : 'unreachable'));
+    const { isRefreshing, refresh } = useSyncRefresh();
+
+    return (
+        <StatusScreen>
+            {failure && !isRefreshing ? (
+                <ErrorState
+                    title="Couldn’t load your account"
+                    message={`${SYNC_FAILURE_TEXT[failure]} This phone needs to load your account once. After that it works offline.`}
+                    isOffline={failure === 'unreachable'}
+                    onRetry={refresh}
+                >
+                    <Button label="Sign out" variant="text" onPress={() => dispatch(signOut())} />
+                </ErrorState>
+            ) : (
+                <WaitingState title="Loading your account" message="Checking for schools, offers and messages you’ve saved." />
+            )}
+        </StatusScreen>
+    );
+}

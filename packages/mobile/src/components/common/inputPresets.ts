@@ -1,0 +1,16 @@
+import type { TextInputProps } from 'react-native';
+
+/** Keyboard settings by kind of value, to spread into a TextField. */
+export const inputPresets = {
+    name: { autoCapitalize: 'words', autoCorrect: false },
+    email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+    phone: { inputMode: 'tel' },
+    url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+    integer: { inputMode: 'numeric' },
+    decimal: { inputMode: 'decimal' },
+} satisfies Record<string, TextInputProps>;
+
+/** Returns the props that make the return key call `focusNextField` without closing the keyboard. */
+export function createNextKeyProps(focusNextField: () => void) {
+    return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField } satisfies TextInputProps;
+}

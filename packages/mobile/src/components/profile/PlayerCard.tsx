@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Figure } from '@/components/common/Figure';
+import { Row } from '@/components/common/Row';
+import type { ProfileFields } from '@/domain/profile/fields';
+import { describePlayer, listCardFigures } from '@/domain/profile/summaries';
+import { useAppTheme } from '@/styles/theme';
+import { radius } from '@/styles/tokens';
+
+interface PlayerCardProps {
+    profile: ProfileFields;
+}
+
+export function PlayerCard({ profile }: PlayerCardProps) {
+    const { colors } = useAppTheme();
+    const names = [profile.firstName, profile.lastName];
+    const initials = names.map(([initial]) => initial).join('');
+    return (
+        <>
+            <Row gap="md">
+                <View aria-hidden style={[styles.avatar, { backgroundColor: colors.accent }]}>
+                    <AppText variant="figure" color="onAccent" allowFontScaling={false}>
+                        {initials.toUpperCase()}
+                    </AppText>
+                </View>
+                <View style={styles.identity}>
+                    <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
+                        {names.join(' ')}
+                    </AppText>
+                    <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                        {describePlayer(profile)}
+                    </AppText>
+                </View>
+            </Row>
+            <Row>
+                {listCardFigures(profile).map((figure) => (
+                    <Figure key={figure.label} {...figure} />
+                ))}
+            </Row>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    avatar: { width: 60, height: 60, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+    identity: { flex: 1 },
+});

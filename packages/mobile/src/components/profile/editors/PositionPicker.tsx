@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { Chip } from '@/components/common/Chip';
+import { ChipRow } from '@/components/common/ChipRow';
+import { FieldMessage } from '@/components/common/FieldMessage';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { POSITIONS } from '@/domain/profile/choices';
+import { PROFILE_FIELDS, type ProfileFields } from '@/domain/profile/fields';
+import { formatPositions } from '@/domain/profile/format';
+
+interface PositionPickerProps {
+    /** In the order of selection; the first is the primary position. */
+    value: ProfileFields['positions'];
+    onChange: (value: ProfileFields['positions']) => void;
+}
+
+export function PositionPicker({ value, onChange }: PositionPickerProps) {
+    return (
+        <>
+            <SectionHeader title={PROFILE_FIELDS.positions.label} />
+            <View>
+                <ChipRow>
+                    {POSITIONS.map((position) => (
+                        <Chip
+                            key={position}
+                            role="checkbox"
+                            label={position}
+                            isSelected={value.includes(position)}
+                            onPress={() =>
+                                onChange(
+                                    value.includes(position) ? value.filter((other) => other !== position) : [...value, position]
+                                )
+                            }
+                        />
+                    ))}
+                </ChipRow>
+                <FieldMessage
+                    helperText={value.length > 0 ? `Coaches will see ${formatPositions(value)}.` : 'Pick your main position first.'}
+                />
+            </View>
+        </>
+    );
+}

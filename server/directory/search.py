@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from django.db.models import Case, Expression, F, Q, TextChoices, When
+from django.db.models import Case, Count, Expression, F, Q, TextChoices, When, Window
 
 from directory.models import Program
 from directory.search_text import NAME_DELIMITER, TERM_DELIMITER, split_keywords
@@ -63,9 +63,13 @@ def search_programs(query: ProgramQuery, *, field_names: Sequence[str]) -> Progr
     programs = Program.objects.filter(_build_filter_condition(query) & build_text_condition(keywords))
     offset = (query.page - 1) * PAGE_SIZE
     ordered_programs = programs.order_by(*_build_ordering(query, keywords), "sort_name", "id")
-    rows = list(ordered_programs.values_list(*field_names)[offset : offset + PAGE_SIZE])
-    count = programs.count()
-    return ProgramPage(count=count, next_page=query.page + 1 if offset + PAGE_SIZE < count else None, rows=rows)
+    rows = list(ordered_programs.values_list(*field_names, Window(Count("*")))[offset : offset + PAGE_SIZE])
+    if not rows:
+        # Each row carries the count, so only a page past the end needs a second query.
+        return ProgramPage(count=programs.count() if offset else 0, next_page=None, rows=[])
+    count = rows[0][-1]
+    next_page = query.page + 1 if offset + PAGE_SIZE < count else None
+    return ProgramPage(count=count, next_page=next_page, rows=[row[:-1] for row in rows])
 
 
 def _build_filter_condition(query: ProgramQuery) -> Q:

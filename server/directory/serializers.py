@@ -1,3 +1,7 @@
+from typing import Any
+
+from django.http import QueryDict
+from django.utils.datastructures import MultiValueDict
 from rest_framework import serializers
 
 from core.limits import MAX_TEXT_LENGTH
@@ -32,6 +36,10 @@ class ProgramQuerySerializer(CamelCaseSerializer):
     )
     home_state = StateField(required=False, help_text="The cost order uses the in-state cost in this state.")
     page = serializers.IntegerField(required=False, min_value=1, max_value=MAX_PAGE_NUMBER)
+
+    def to_internal_value(self, data: QueryDict) -> Any:
+        """Treat a parameter without a value, as in "?division=&state=", as absent."""
+        return super().to_internal_value(MultiValueDict({name: values for name, values in data.lists() if any(values)}))
 
 
 class ProgramSummarySerializer(CamelCaseModelSerializer[Program]):

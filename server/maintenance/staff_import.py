@@ -18,7 +18,8 @@ from tables.reader import Row, Table, parse_rows, read_table
 
 # Matching is quadratic in the size of one program's staff.
 MAX_STAFF_PER_PROGRAM = 100
-HEAD_COACH_TITLE = re.compile(r"(?<!associate )(?<!assistant )(?<!assoc )(?<!asst )\bhead (baseball )?coach\b")
+HEAD_COACH_TITLE = re.compile(r"\bhead (baseball )?coach\b")
+DEPUTY_TITLE = re.compile(r"\b(associate|assoc|assistant|asst|to the) head\b")
 
 parse_role = create_choice_parser(
     {role.value: role for role in StaffRole},
@@ -76,7 +77,7 @@ def import_staff(*, file: IO[bytes]) -> ImportReport:
 
 def infer_role(title: str) -> StaffRole:
     normalized_title = normalize_text(title)
-    if HEAD_COACH_TITLE.search(normalized_title):
+    if HEAD_COACH_TITLE.search(normalized_title) and not DEPUTY_TITLE.search(normalized_title):
         return StaffRole.HEAD
     return StaffRole.RECRUITING if "recruit" in normalized_title else StaffRole.OTHER
 

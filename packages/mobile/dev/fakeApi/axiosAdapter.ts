@@ -29,7 +29,7 @@ export function createAxiosAdapter(handleRequest: (request: FakeRequest) => Fake
         }
         const { status, body, headers } = outcome;
         const response = { status, statusText: '', data: JSON.stringify(body) ?? '', headers: new AxiosHeaders(headers), config };
-        if (status >= 400) {
+        if (config.validateStatus && !config.validateStatus(status)) {
             throw new AxiosError(`Request failed with status ${status}`, AxiosError.ERR_BAD_REQUEST, config, undefined, response);
         }
         return response;

@@ -1,11 +1,14 @@
 import type { Clock } from '@/services/types';
 
 import { accountRoutes } from './accountRoutes';
+import { alertRoutes } from './alertRoutes';
 import { authRoutes } from './authRoutes';
 import { createAxiosAdapter, type FakeOutcome } from './axiosAdapter';
 import { createDatabase, createSession } from './database';
 import { directoryRoutes } from './directoryRoutes';
+import { createDraftingRoutes } from './draftingRoutes';
 import { matchEndpoint, routeRequest } from './router';
+import { statsRoutes } from './statsRoutes';
 import { syncRoutes } from './syncRoutes';
 import type { FakeRequest, FakeResponse } from './types';
 
@@ -14,7 +17,15 @@ type Override = (handleNormally: () => FakeResponse, request: FakeRequest) => Fa
 
 /** An in-memory implementation of the HTTP API and the live socket. */
 export function createFakeApi(clock: Clock = { getTime: () => Date.now() }) {
-    const routes = [...accountRoutes, ...authRoutes, ...directoryRoutes, ...syncRoutes];
+    const routes = [
+        ...accountRoutes,
+        ...alertRoutes,
+        ...authRoutes,
+        ...directoryRoutes,
+        ...createDraftingRoutes(),
+        ...statsRoutes,
+        ...syncRoutes,
+    ];
     const database = createDatabase(clock);
     const requests: FakeRequest[] = [];
     const overrides = new Map<string, Override>();

@@ -33,6 +33,7 @@ export interface FakeDatabase {
     clock: Clock;
     epoch: string;
     programs: ProgramDetail[];
+    alerts: Schemas['Alert'][];
     accounts: FakeAccount[];
     /** By session token. */
     sessions: Map<string, FakeAccount>;
@@ -50,6 +51,7 @@ export function createDatabase(clock: Clock): FakeDatabase {
         clock,
         epoch: '1',
         programs: buildSampleDirectory(toCalendarDate(startedAt)),
+        alerts: [],
         accounts: [],
         sessions,
         signInEmails: new Map(),

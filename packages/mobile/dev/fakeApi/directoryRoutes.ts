@@ -39,6 +39,11 @@ function getFilters({ database: { programs } }: RouteContext): FakeResponse {
     });
 }
 
+function listProgramDetails({ query, database }: RouteContext): FakeResponse {
+    const results = database.programs.filter(({ id }) => query.getAll('id').includes(id));
+    return createJsonResponse<Schemas['ProgramDetailList']>({ results });
+}
+
 function getProgram({ pathId, database }: RouteContext): FakeResponse {
     const program = database.programs.find(({ id }) => id === pathId);
     return program ? createJsonResponse(program) : createErrorResponse(404, 'not_found');
@@ -47,5 +52,6 @@ function getProgram({ pathId, database }: RouteContext): FakeResponse {
 export const directoryRoutes: FakeRoute[] = [
     { endpoint: 'GET /programs', handleRequest: listPrograms },
     { endpoint: 'GET /programs/filters', handleRequest: getFilters },
+    { endpoint: 'GET /programs/details', handleRequest: listProgramDetails },
     { endpoint: 'GET /programs/{id}', handleRequest: getProgram },
 ];

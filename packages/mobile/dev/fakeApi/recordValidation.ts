@@ -1,16 +1,23 @@
 import type { RejectedFields } from '@/domain/sync/localRecords';
+import { MAX_BODY_LENGTH, MAX_NOTES_LENGTH, MAX_TEXT_LENGTH, MAX_URL_LENGTH } from '@/domain/validation/limits';
 
 const NUMBER_RANGES: Record<string, [minimum: number, maximum: number]> = {
     amountPerYearUsd: [0, 100_000],
     gpa: [0, 5],
     sixtyYard: [5.5, 10],
 };
-const MAX_LENGTHS: Record<string, number> = { notes: 10_000, nilNotes: 10_000, body: 20_000, videoUrl: 2_000, social: 2_000 };
-const DEFAULT_MAX_LENGTH = 200;
+const MAX_LENGTHS: Record<string, number> = {
+    notes: MAX_NOTES_LENGTH,
+    nilNotes: MAX_NOTES_LENGTH,
+    body: MAX_BODY_LENGTH,
+    videoUrl: MAX_URL_LENGTH,
+    social: MAX_URL_LENGTH,
+    recipient: MAX_URL_LENGTH,
+};
 
 function findFieldError(name: string, value: unknown): string | null {
     if (typeof value === 'string') {
-        const maxLength = MAX_LENGTHS[name] ?? DEFAULT_MAX_LENGTH;
+        const maxLength = MAX_LENGTHS[name] ?? MAX_TEXT_LENGTH;
         return [...value].length > maxLength ? `Ensure this field has no more than ${maxLength} characters.` : null;
     }
     const [minimum, maximum] = NUMBER_RANGES[name] ?? [-Infinity, Infinity];

@@ -22,7 +22,7 @@ export function routeRequest(routes: readonly FakeRoute[], database: FakeDatabas
     }
     const account = database.sessions.get(request.token);
     if (!account) {
-        return createErrorResponse(401, 'session_invalid');
+        return createErrorResponse(401, 'session_expired');
     }
     return account.isDeleted ? createErrorResponse(401, 'account_deleted') : route.handleRequest({ ...context, account });
 }

@@ -1,10 +1,16 @@
 import type { Services, SocketHandlers } from '@/services/types';
 
+type MessageType = 'recordsChanged' | 'alertsChanged';
+
 export interface SocketServer {
     openSocket: Services['openSocket'];
-    notifyAccount(accountId: string, messageType: 'recordsChanged' | 'alertsChanged'): void;
+    notifyAccount(accountId: string, messageType: MessageType): void;
     /** Closes the sockets whose session is no longer valid. */
     closeEndedSessions(): void;
+}
+
+function sendMessage(client: SocketHandlers, type: MessageType): void {
+    void Promise.resolve(JSON.stringify({ type })).then(client.onMessage);
 }
 
 export function createSocketServer(findAccountId: (token: string) => string | null): SocketServer {
@@ -27,6 +33,10 @@ export function createSocketServer(findAccountId: (token: string) => string | nu
                 send(data) {
                     tokensByClient.set(client, JSON.parse(data).token);
                     closeEndedSessions();
+                    if (tokensByClient.has(client)) {
+                        sendMessage(client, 'recordsChanged');
+                        sendMessage(client, 'alertsChanged');
+                    }
                 },
                 close: () => tokensByClient.delete(client),
             };
@@ -34,7 +44,7 @@ export function createSocketServer(findAccountId: (token: string) => string | nu
         notifyAccount(accountId, messageType) {
             for (const [client, token] of tokensByClient) {
                 if (findAccountId(token) === accountId) {
-                    void Promise.resolve(JSON.stringify({ type: messageType })).then(client.onMessage);
+                    sendMessage(client, messageType);
                 }
             }
         },

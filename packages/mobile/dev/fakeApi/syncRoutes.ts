@@ -46,8 +46,8 @@ export const syncRoutes: FakeRoute[] = [
             if (account.version > previousVersion) {
                 database.socketServer.notifyAccount(account.id, 'recordsChanged');
             }
-            const isCurrentEpoch = (request.epoch ?? database.epoch) === database.epoch;
-            const { rows, cursor, hasMore } = readPage(account, isCurrentEpoch ? request.cursor : 0);
+            const isCursorCurrent = (request.epoch ?? database.epoch) === database.epoch && request.cursor <= previousVersion;
+            const { rows, cursor, hasMore } = readPage(account, isCursorCurrent ? request.cursor : 0);
             const payload = groupVersions([...new Set([...rows, ...winningRows])]);
             return createJsonResponse<Schemas['SyncResponse']>({ ...payload, cursor, epoch: database.epoch, hasMore, rejections });
         },

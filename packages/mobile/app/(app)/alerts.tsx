@@ -1,0 +1,5 @@
+import { AlertsScreen } from '@/components/alerts/AlertsScreen';
+
+export default function AlertsRoute() {
+    return <AlertsScreen />;
+}

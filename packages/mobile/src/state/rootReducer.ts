@@ -3,6 +3,7 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from './api/baseApi';
 import { deviceReducer } from './device/deviceSlice';
 import { directoryReducer } from './directory/directorySlice';
+import { notificationsReducer } from './notifications/notificationsSlice';
 import { preferencesReducer } from './preferences/preferencesSlice';
 import { recordsReducer } from './records/recordsSlice';
 import { sessionEnded } from './session/sessionActions';
@@ -13,6 +14,7 @@ const combinedReducer = combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
     device: deviceReducer,
     directory: directoryReducer,
+    notifications: notificationsReducer,
     preferences: preferencesReducer,
     records: recordsReducer,
     session: sessionReducer,

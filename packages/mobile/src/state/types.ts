@@ -1,4 +1,4 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Action, ThunkDispatch, UnknownAction, UnsubscribeListener } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 
 import type { Services } from '@/services/types';
@@ -19,6 +19,8 @@ export interface ThunkExtra {
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+type ListenerDispatch = (action: Action<'listenerMiddleware/add'>) => UnsubscribeListener;
 
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+export type AppDispatch = ListenerDispatch & ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+export type AppThunk<Result = void> = (dispatch: AppDispatch, getState: () => RootState, extra: ThunkExtra) => Result;

@@ -11,7 +11,8 @@ export function trackEvent(name: components['schemas']['AnalyticsEventName']): A
         const state = getState();
         const installationId = selectInstallationId(state);
         if (installationId !== null && selectPreferences(state).isAnalyticsEnabled && selectIsOnline(state)) {
-            httpClient.post('/analytics/events', { installationId, name }).catch(toApiError);
+            const body: components['schemas']['AnalyticsRequest'] = { installationId, events: [{ name }] };
+            httpClient.post('/analytics/events', body).catch(toApiError);
         }
     };
 }

@@ -51,3 +51,8 @@ export function selectProfile(state: RootState): Profile | null {
 export function selectRejection(state: RootState, type: RecordType, id: string): RejectedFields | null {
     return state.records[type][id]?.rejection ?? null;
 }
+
+/** Counts the changes that exist only on this phone. */
+export function selectUnsyncedCount(state: RootState): number {
+    return selectPendingRecords(state).length + selectRejectedRecords(state).length;
+}

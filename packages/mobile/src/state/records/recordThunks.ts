@@ -5,6 +5,7 @@ import { createPendingRecord, getEditTimestamp } from '@/domain/sync/localRecord
 
 import type { AppThunk } from '../types';
 import { selectRecordById } from './recordSelectors';
+import { pipelineEntryAdded } from './recordsSlice';
 import { writeRecords } from './writeRecords';
 
 function createChange<Type extends RecordType>(type: Type, id: string, fields: RecordFields<Type> | null): RecordChange {
@@ -57,7 +58,10 @@ export function deleteRecord(type: RecordType, id: string): AppThunk<RecordChang
 export function ensurePipelineEntry(programId: string): AppThunk<RecordChange[]> {
     return (dispatch, getState, { services }) => {
         const blankRecords = createMissingEntries(getState().records, [programId], services.clock.getTime());
-        dispatch(writeRecords(blankRecords));
+        if (blankRecords.length > 0) {
+            dispatch(writeRecords(blankRecords));
+            dispatch(pipelineEntryAdded(programId));
+        }
         return blankRecords.map(({ type, id }) => ({ type, id, fields: null }));
     };
 }

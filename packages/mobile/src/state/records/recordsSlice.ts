@@ -18,6 +18,9 @@ const EMPTY_TABLES: RecordTables = {
 
 export const recordsWritten = createAction<LocalRecord[]>('records/written');
 
+/** The player, not a sync, added the school whose program id is the payload. */
+export const pipelineEntryAdded = createAction<string>('records/pipelineEntryAdded');
+
 function upsertRecords(tables: RecordTables, records: readonly LocalRecord[]): RecordTables {
     const changedTables = new Map<RecordType, RecordTable>();
     for (const record of records) {

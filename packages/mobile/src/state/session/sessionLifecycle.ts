@@ -30,6 +30,7 @@ function wipeEndedAccounts(): AppThunk<Promise<void>> {
             return;
         }
         await Promise.all(accountIdsToWipe.map((accountId) => storageWriter.removeByPrefix(getAccountKeyPrefix(accountId))));
+        services.sharing.deleteExports();
         await dispatch(renewInstallationId());
         await updateCredentials(services.secureStorage, () => ({ accountIdsToWipe: [] }));
     };
@@ -54,8 +55,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
     return async (dispatch) => {
         await dispatch(
             runSessionTask(async () => {
-                await dispatch(loadInstallation());
+                // The analytics switch is read first, because events can be sent once the installation id is known.
                 await dispatch(loadDevicePreferences());
+                await dispatch(loadInstallation());
                 await dispatch(openStoredSession());
             })
         );

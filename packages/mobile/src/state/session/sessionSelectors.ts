@@ -6,6 +6,7 @@ export type SessionPhase = 'starting' | 'storageFailed' | 'signedOut' | 'firstSy
 
 export const selectSession = (state: RootState) => state.session.current;
 export const selectAccountId = (state: RootState) => state.session.current?.accountId ?? null;
+export const selectAccountEmail = (state: RootState) => state.session.current?.email ?? '';
 export const selectSessionEndReason = (state: RootState) => state.session.endReason;
 
 export function selectSessionPhase(state: RootState): SessionPhase {

@@ -1,6 +1,8 @@
+import type { components } from '@/services/api.generated';
 import { toApiError, type ApiError } from '@/services/apiError';
 import type { AppleCredential } from '@/services/types';
 
+import { trackEvent } from '../analytics/analyticsThunks';
 import { updatePreferences } from '../preferences/preferenceThunks';
 import type { AppThunk } from '../types';
 import type { Session } from './credentials';
@@ -10,12 +12,13 @@ import { selectSessionEndReason } from './sessionSelectors';
 /** Resolves to null on success. */
 type SessionRequest = AppThunk<Promise<ApiError | null>>;
 
-function signIn(path: string, body: object): SessionRequest {
+function signIn(path: string, body: components['schemas']['VerifyEmailRequest' | 'AppleSignInRequest']): SessionRequest {
     return async (dispatch, _getState, { httpClient }) => {
         try {
             const response = await httpClient.post<Session>(path, body);
             await dispatch(startSession(response.data));
             dispatch(updatePreferences({ requestedSignInEmail: null }));
+            dispatch(trackEvent('signed_in'));
             return null;
         } catch (error) {
             return toApiError(error);

@@ -12,21 +12,16 @@ function selectSocketToken(state: RootState): string | null {
 }
 
 function subscribeToChanges(token: string): AppThunk<() => void> {
-    return (dispatch, _getState, { services }) => {
-        const refreshRecords = () => void dispatch(requestSync());
-        const refreshAlerts = () => dispatch(baseApi.util.invalidateTags(['Alerts']));
-        return connectLiveSocket(services, token, {
-            // The server does not replay the messages that a closed socket missed.
-            onConnect() {
-                refreshRecords();
-                refreshAlerts();
-            },
+    return (dispatch, _getState, { services }) =>
+        connectLiveSocket(services, token, {
+            // The server sends both messages to each new connection, which covers those that a closed socket missed.
             onMessage(messageType) {
-                if (messageType === 'recordsChanged') refreshRecords();
-                if (messageType === 'alertsChanged') refreshAlerts();
+                if (messageType === 'recordsChanged') void dispatch(requestSync());
+                if (messageType === 'alertsChanged') dispatch(baseApi.util.invalidateTags(['Alerts']));
             },
+            // The server closes the sockets of a deleted account, and only a request can tell that from a lost connection.
+            onDisconnect: () => void dispatch(requestSync()),
         });
-    };
 }
 
 /** Listens for changes while the app is signed in, online and in the foreground. Returns a function that stops. */

@@ -5,8 +5,9 @@ import type { Services, Socket } from '@/services/types';
 const MIN_STABLE_CONNECTION_MS = 30_000;
 
 interface LiveSocketHandlers {
-    onConnect(): void;
     onMessage(messageType: unknown): void;
+    /** Called when an open connection is lost. */
+    onDisconnect(): void;
 }
 
 function parseMessageType(data: string): unknown {
@@ -30,7 +31,6 @@ export function connectLiveSocket(services: Services, token: string, handlers: L
         if (isClosed) return;
         connectedAt = services.clock.getTime();
         socket.send(JSON.stringify({ token }));
-        handlers.onConnect();
     }
 
     function handleMessage(data: string): void {
@@ -43,6 +43,9 @@ export function connectLiveSocket(services: Services, token: string, handlers: L
         const wasStable = connectedAt !== null && services.clock.getTime() - connectedAt >= MIN_STABLE_CONNECTION_MS;
         failureCount = wasStable ? 1 : failureCount + 1;
         reconnectTimer = setTimeout(openSocket, calculateBackoffMs(failureCount, Math.random()));
+        if (connectedAt !== null) {
+            handlers.onDisconnect();
+        }
     }
 
     function openSocket(): void {

@@ -3,7 +3,8 @@ import type { LocalRecord } from '@/domain/sync/localRecords';
 import { buildSyncRequest, takeNextBatch, type SyncCheckpoint } from '@/domain/sync/syncRequest';
 import { acknowledgeRecords, mergeServerRecords, requeueRecords, type SyncResponse } from '@/domain/sync/syncResponse';
 
-import { selectContactLogs, selectOffers, selectPendingRecords } from '../records/recordSelectors';
+import { selectIsOnline } from '../device/deviceSelectors';
+import { selectContactLogs, selectOffers, selectPendingRecords, selectUnsyncedCount } from '../records/recordSelectors';
 import { writeRecords } from '../records/writeRecords';
 import type { Session } from '../session/credentials';
 import { selectSession } from '../session/sessionSelectors';
@@ -27,12 +28,12 @@ function updateCheckpoint(session: Session, changes: Partial<SyncCheckpoint>): A
 function applyResponse(session: Session, batch: LocalRecord[], response: SyncResponse): AppThunk<boolean> {
     return (dispatch, getState) => {
         const { epoch, cursor } = selectCheckpoint(getState());
-        const isNewEpoch = response.epoch !== epoch;
+        // A cursor that moves back reveals a restored backup whose epoch the operator did not change.
+        const isNewHistory = response.epoch !== epoch || response.cursor < cursor;
         const tables = getState().records;
-        dispatch(writeRecords(isNewEpoch ? requeueRecords(tables) : acknowledgeRecords(tables, batch, response)));
+        dispatch(writeRecords(isNewHistory ? requeueRecords(tables) : acknowledgeRecords(tables, batch, response)));
         dispatch(writeRecords(mergeServerRecords(getState().records, response)));
-        // A cursor from another epoch counts changes that the restored server no longer has.
-        const isCursorStale = isNewEpoch && cursor > 0;
+        const isCursorStale = isNewHistory && cursor > 0;
         dispatch(updateCheckpoint(session, { epoch: response.epoch, cursor: isCursorStale ? 0 : response.cursor }));
         return !isCursorStale && !response.hasMore;
     };
@@ -84,4 +85,14 @@ export function requestSync(): AppThunk<Promise<void>> {
                 await dispatch(syncAccount(session));
             }
         });
+}
+
+/** Tries once to send the queue, and resolves to the number of changes that still exist only on this phone. */
+export function sendPendingChanges(): AppThunk<Promise<number>> {
+    return async (dispatch, getState) => {
+        if (selectIsOnline(getState()) && selectPendingRecords(getState()).length > 0) {
+            await dispatch(requestSync());
+        }
+        return selectUnsyncedCount(getState());
+    };
 }

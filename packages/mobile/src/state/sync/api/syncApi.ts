@@ -32,10 +32,10 @@ export async function putSync(httpClient: AxiosInstance, request: SyncRequest): 
 
 export function toSyncFailure(error: unknown): SyncFailure {
     const { status, code } = toApiError(error);
-    if (status === null) {
-        return code === 'invalid_response' ? 'invalidResponse' : 'unreachable';
-    }
-    return status === 429 ? 'rateLimited' : 'serverError';
+    if (status === 429) return 'rateLimited';
+    // A body that is not ours comes from the player's network, unless it is a gateway's 5xx page.
+    if (code === 'invalid_response' && (status ?? 0) < 500) return 'invalidResponse';
+    return status === null ? 'unreachable' : 'serverError';
 }
 
 /** Returns the delay that the response's Retry-After header asks for, or 0. */

@@ -1,35 +1,23 @@
-import type { ReactNode, Ref } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '@/styles/theme';
 import { centeredContent, sizes, spacing } from '@/styles/tokens';
 
+import { ScreenScrollView, type ScreenScrollViewProps } from './ScreenScrollView';
 import { StickyFooter } from './StickyFooter';
 
-interface ScreenProps {
+interface ScreenProps extends Omit<ScreenScrollViewProps, 'paddingBottom'> {
     header: ReactNode;
     /** Pinned under the content. */
     footer?: ReactNode;
     floatingButton?: ReactNode;
     /** False when the child is a list that scrolls and pads itself. */
     isScrollable?: boolean;
-    isRefreshing?: boolean;
-    onRefresh?: () => void;
-    scrollRef?: Ref<ScrollView>;
-    children: ReactNode;
 }
 
-export function Screen({
-    header,
-    footer,
-    floatingButton,
-    isScrollable = true,
-    isRefreshing = false,
-    onRefresh,
-    scrollRef,
-    children,
-}: ScreenProps) {
+export function Screen({ header, footer, floatingButton, isScrollable = true, children, ...scrollViewProps }: ScreenProps) {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const paddingBottom = (footer ? 0 : insets.bottom) + (floatingButton ? sizes.floatingButtonClearance : spacing.lg);
@@ -38,16 +26,9 @@ export function Screen({
             {header}
             <View style={styles.fill}>
                 {isScrollable ? (
-                    <ScrollView
-                        ref={scrollRef}
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
-                        refreshControl={
-                            onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.muted} />
-                        }
-                    >
+                    <ScreenScrollView paddingBottom={paddingBottom} {...scrollViewProps}>
                         {children}
-                    </ScrollView>
+                    </ScreenScrollView>
                 ) : (
                     <View style={[styles.fill, centeredContent]}>{children}</View>
                 )}
@@ -60,6 +41,5 @@ export function Screen({
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    scrollContent: { ...centeredContent, flexGrow: 1, gap: spacing.md, padding: spacing.lg },
     overlay: { ...centeredContent, position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
 });

@@ -24,7 +24,7 @@ const SOCIAL_HANDLE_PATTERN = /^@?(\w{1,30})$/;
 const SOCIAL_LINK_PATTERN = /^(https?:\/\/)?[a-z\d-]+(\.[a-z\d-]+)+\/\S*$/i;
 
 function convertStaffMember({ id, name, title, email, phone, social, role, startedAt }: StaffMember): Coach {
-    return { id, source: 'directory', name, title, email: email ?? '', phone: phone ?? '', social: social ?? '', role, startedAt };
+    return { id, source: 'directory', name, title, email, phone, social, role, startedAt };
 }
 
 export function convertCustomStaffMember({ id, name, title, email, phone, social }: Omit<CustomStaffMember, 'updatedAt'>): Coach {

@@ -18,7 +18,6 @@ export interface PipelineSchool {
     latestLog: ContactLog | null;
     logCount: number;
     offerCount: number;
-    openOfferCount: number;
     /** The earliest deadline among the open offers. */
     offerDeadline: CalendarDate | null;
     hasCoachChange: boolean;
@@ -82,7 +81,6 @@ export function buildPipelineSchools({
             stage: deriveStage(entry.stage, counts),
             latestLog: findLatestLog(programLogs),
             ...counts,
-            openOfferCount: openOffers.length,
             offerDeadline: openOffers.flatMap((offer) => offer.deadline ?? []).sort()[0] ?? null,
             hasCoachChange: alertsByProgram.has(programId),
         };

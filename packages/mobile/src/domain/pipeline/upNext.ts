@@ -14,6 +14,10 @@ export type UpNextItem = { school: PipelineSchool; date: CalendarDate } & (
     | { kind: 'event'; event: ProgramEvent }
 );
 
+export function getUpNextKey({ kind, school }: UpNextItem): string {
+    return `${kind}/${school.programId}`;
+}
+
 /** Returns the schools that can still need an action: none after a commitment, and never a declined one. */
 export function getActiveSchools(schools: readonly PipelineSchool[]): PipelineSchool[] {
     return schools.some((school) => school.stage === 'committed') ? [] : schools.filter((school) => school.stage !== 'declined');

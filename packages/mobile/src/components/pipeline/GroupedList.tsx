@@ -1,0 +1,30 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ListGroupItem } from '@/components/common/ListGroupItem';
+import { spacing } from '@/styles/tokens';
+
+interface GroupedListProps<Item> {
+    items: readonly Item[];
+    getKey: (item: Item) => string;
+    renderRow: (item: Item) => ReactNode;
+}
+
+/** A virtualized ListGroup that fills a Screen. */
+export function GroupedList<Item>({ items, getKey, renderRow }: GroupedListProps<Item>) {
+    const insets = useSafeAreaInsets();
+
+    return (
+        <FlashList
+            data={items}
+            keyExtractor={getKey}
+            contentContainerStyle={{ padding: spacing.lg, paddingBottom: insets.bottom + spacing.lg }}
+            renderItem={({ item, index }) => (
+                <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+                    {renderRow(item)}
+                </ListGroupItem>
+            )}
+        />
+    );
+}

@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController } from 'react-hook-form';
+
+import { Button } from '@/components/common/Button';
+import { FormTextField } from '@/components/common/FormTextField';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Sheet } from '@/components/common/Sheet';
+import { getCoachId, toCoachReference } from '@/domain/coaches';
+import { contactLogSchema, type ContactLogValues } from '@/domain/pipeline/formSchemas';
+import type { ContactLog } from '@/domain/records';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useCoaches } from '@/hooks/useCoaches';
+import { useProgram } from '@/hooks/useProgram';
+import { useServices } from '@/hooks/useServices';
+import { useSheetForm } from '@/hooks/useSheetForm';
+import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
+import { logContact } from '@/state/contacts/contactThunks';
+import { selectToday } from '@/state/device/deviceSelectors';
+import { rememberProgram } from '@/state/directory/directoryThunks';
+import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
+import { updateRecord } from '@/state/records/recordThunks';
+
+import { ContactCoachField } from './ContactCoachField';
+import { ContactDateField } from './ContactDateField';
+import { ContactTypeField } from './ContactTypeField';
+
+const DIRECTION_OPTIONS = [
+    { value: 'outbound', label: 'I reached out' },
+    { value: 'inbound', label: 'Coach reached out' },
+] as const;
+
+export interface LogContactRequest {
+    title?: string;
+    /** Overrides the defaults. With an `id`, the sheet edits that log. */
+    initialLog?: Partial<ContactLog>;
+}
+
+interface LogContactSheetProps extends LogContactRequest {
+    isVisible: boolean;
+    programId: string;
+    onDismiss: () => void;
+}
+
+function useDefaultValues(programId: string, initialLog: Partial<ContactLog>): ContactLogValues {
+    const today = useAppSelector(selectToday);
+    const latestLog = useAppSelector((state) => selectPipelineSchool(state, programId)?.latestLog);
+    const coaches = useCoaches(programId);
+    const defaultCoach = coaches.find((coach) => latestLog && coach.id === getCoachId(latestLog)) ?? coaches[0] ?? null;
+    const { staffId, customStaffId, coachName } = { ...toCoachReference(defaultCoach), ...initialLog };
+    const { type = 'phone', direction = 'outbound', date = today, notes = '' } = initialLog;
+    return { type, direction, date, notes, coach: { staffId, customStaffId, coachName } };
+}
+
+export function LogContactSheet({ isVisible, programId, title = 'Log contact', initialLog = {}, onDismiss }: LogContactSheetProps) {
+    const dispatch = useAppDispatch();
+    const showUndo = useUndoSnackbar();
+    const { haptics } = useServices();
+    const { program } = useProgram(programId);
+    const coaches = useCoaches(programId);
+    const defaultValues = useDefaultValues(programId, initialLog);
+    const { control, formState, handleSubmit } = useSheetForm({
+        isVisible,
+        resolver: zodResolver(contactLogSchema),
+        defaultValues,
+    });
+    const { field: typeField } = useController({ control, name: 'type' });
+    const { field: directionField } = useController({ control, name: 'direction' });
+    const { field: dateField } = useController({ control, name: 'date' });
+    const { field: coachField } = useController({ control, name: 'coach' });
+
+    const handleSave = handleSubmit(({ coach, ...values }) => {
+        if (initialLog.id) {
+            showUndo('Contact updated', dispatch(updateRecord('contactLogs', initialLog.id, { ...values, ...coach })));
+        } else {
+            if (program) {
+                dispatch(rememberProgram(program));
+            }
+            showUndo('Contact logged', dispatch(logContact({ programId, ...values, ...coach })));
+        }
+        haptics.playFeedback('success');
+        onDismiss();
+    });
+
+    return (
+        <Sheet
+            isVisible={isVisible}
+            title={title}
+            subtitle={program?.shortName}
+            hasUnsavedChanges={formState.isDirty}
+            onDismiss={onDismiss}
+            footer={<Button label="Save contact" onPress={handleSave} />}
+        >
+            <ContactTypeField value={typeField.value} onChange={typeField.onChange} />
+            <SegmentedControl
+                role="radio"
+                label="Who reached out"
+                options={DIRECTION_OPTIONS}
+                value={directionField.value}
+                onChange={directionField.onChange}
+            />
+            <ContactDateField value={dateField.value} onChange={dateField.onChange} />
+            <ContactCoachField
+                coaches={coaches}
+                value={coachField.value}
+                error={formState.errors.coach?.coachName?.message}
+                onChange={coachField.onChange}
+            />
+            <FormTextField
+                control={control}
+                name="notes"
+                label="Notes"
+                placeholder="What did you talk about?"
+                multiline
+                minLineCount={2}
+            />
+        </Sheet>
+    );
+}

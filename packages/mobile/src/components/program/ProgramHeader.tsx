@@ -1,0 +1,56 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Row } from '@/components/common/Row';
+import { SchoolMonogram } from '@/components/common/SchoolMonogram';
+import { Tile } from '@/components/common/Tile';
+import type { PipelineSchool } from '@/domain/pipeline/schools';
+import { formatProgramFacts, type ProgramDetail } from '@/domain/programs';
+import { spacing } from '@/styles/tokens';
+
+import { PipelineStatus } from './PipelineStatus';
+
+interface ProgramHeaderProps {
+    program: ProgramDetail;
+    school: PipelineSchool | undefined;
+    onLogContact: () => void;
+}
+
+export function ProgramHeader({ program, school, onLogContact }: ProgramHeaderProps) {
+    const router = useRouter();
+    const params = { programId: program.id };
+
+    return (
+        <View style={styles.header}>
+            <Row gap="md">
+                <SchoolMonogram program={program} size={60} />
+                <View style={styles.name}>
+                    <AppText role="heading" variant="headline">
+                        {program.shortName}
+                    </AppText>
+                    <AppText variant="caption" color="muted">
+                        {formatProgramFacts(program)}
+                    </AppText>
+                </View>
+            </Row>
+            <PipelineStatus program={program} school={school} />
+            <Row>
+                <Tile icon="phone-log-outline" label="Log contact" isSelected={school !== undefined} onPress={onLogContact} />
+                <Tile
+                    icon="email-edit-outline"
+                    label="Write"
+                    aria-label="Write to coach"
+                    onPress={() => router.push({ pathname: '/compose', params })}
+                />
+                <Tile icon="file-sign" label="Add offer" onPress={() => router.push({ pathname: '/offer/new', params })} />
+                <Tile icon="chart-box-outline" label="Stats" onPress={() => router.push(`/program/${program.id}/stats`)} />
+            </Row>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: spacing.sm },
+    name: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import { ActionSheet } from '@/components/common/ActionSheet';
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { TextLink } from '@/components/common/TextLink';
+import type { Coach } from '@/domain/coaches';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useCoaches } from '@/hooks/useCoaches';
+import { useSheetState } from '@/hooks/useSheetState';
+import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
+import { deleteRecord } from '@/state/records/recordThunks';
+
+import { CoachChangeNotice } from './CoachChangeNotice';
+import { CoachEditorSheet } from './CoachEditorSheet';
+import { CoachRow } from './CoachRow';
+import type { LogContactRequest } from './LogContactSheet';
+import { useCoachContactActions } from './useCoachContactActions';
+
+interface StaffSectionProps {
+    programId: string;
+    /** False if the directory's staff has not been downloaded. */
+    hasDetail: boolean;
+    onLogContact: (request: LogContactRequest) => void;
+}
+
+export function StaffSection({ programId, hasDetail, onLogContact }: StaffSectionProps) {
+    const dispatch = useAppDispatch();
+    const showUndo = useUndoSnackbar();
+    const coaches = useCoaches(programId);
+    const listContactActions = useCoachContactActions(programId, onLogContact);
+    const menu = useSheetState<Coach>();
+    const editor = useSheetState<Coach | null>();
+
+    const listMenuActions = (coach: Coach) => {
+        const handleDelete = () => showUndo(`Deleted ${coach.name}`, dispatch(deleteRecord('customStaffMembers', coach.id)));
+        const editActions = [
+            { label: 'Edit coach', icon: 'pencil-outline', onPress: () => editor.openSheet(coach) },
+            { label: 'Delete coach', icon: 'trash-can-outline', isDestructive: true, onPress: handleDelete },
+        ] as const;
+        return [...listContactActions(coach), ...(coach.source === 'custom' ? editActions : [])];
+    };
+
+    return (
+        <>
+            <SectionHeader
+                title="Coaching staff"
+                action={<TextLink label="Add a coach" onPress={() => editor.openSheet(null)} />}
+            />
+            <CoachChangeNotice programId={programId} />
+            <ListGroup>
+                {coaches.map((coach) => (
+                    <CoachRow
+                        key={coach.id}
+                        coach={coach}
+                        actions={listContactActions(coach)}
+                        onPress={() => menu.openSheet(coach)}
+                    />
+                ))}
+                {!hasDetail && (
+                    <ListRow
+                        icon="cloud-off-outline"
+                        title="Coaches aren’t loaded yet"
+                        subtitle="They appear when you’re connected."
+                    />
+                )}
+                {hasDetail && coaches.length === 0 && (
+                    <ListRow
+                        icon="account-plus-outline"
+                        title="No coaches listed yet"
+                        subtitle="Find one on the team’s site and add the details here."
+                        hasChevron
+                        onPress={() => editor.openSheet(null)}
+                    />
+                )}
+            </ListGroup>
+            {menu.target && (
+                <ActionSheet
+                    title={menu.target.name}
+                    subtitle={menu.target.title}
+                    actions={listMenuActions(menu.target)}
+                    {...menu.sheetProps}
+                />
+            )}
+            <CoachEditorSheet programId={programId} coach={editor.target} {...editor.sheetProps} />
+        </>
+    );
+}

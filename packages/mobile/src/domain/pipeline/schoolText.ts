@@ -1,0 +1,33 @@
+import { countDaysBetween, formatCalendarDate, formatRelativeDay, type CalendarDate } from '@/domain/dates';
+import { formatCount, formatList } from '@/domain/text';
+
+import type { PipelineSchool } from './schools';
+import { getUrgentOfferDeadline } from './upNext';
+
+/** A date this recent is unambiguous without its year, which would not fit on a card. */
+const MAX_DAYS_WITHOUT_YEAR = 300;
+
+export function describeLastContact({ latestLog }: PipelineSchool, today: CalendarDate): string {
+    if (!latestLog) {
+        return 'No contact yet';
+    }
+    const pattern = countDaysBetween(latestLog.date, today) > MAX_DAYS_WITHOUT_YEAR ? 'MMM yyyy' : 'MMM d';
+    return `Last contact ${latestLog.date === today ? 'today' : formatCalendarDate(latestLog.date, pattern)}`;
+}
+
+/** Returns null unless an open offer is due soon. */
+export function describeOfferDeadline(school: PipelineSchool, today: CalendarDate): string | null {
+    const deadline = getUrgentOfferDeadline(school, today);
+    return deadline && `Offer ends ${formatRelativeDay(deadline, today)}`;
+}
+
+/** Names what is deleted together with `school`. */
+export function describeRemoval({ entry, logCount, offerCount, stage }: PipelineSchool): string {
+    const deletedItems = [
+        logCount > 0 && formatCount(logCount, 'logged contact'),
+        offerCount > 0 && formatCount(offerCount, 'offer'),
+        entry.notes.trim() !== '' && 'your notes',
+        stage === 'committed' && 'your commitment',
+    ].filter((item) => item !== false);
+    return deletedItems.length > 0 ? `This also deletes ${formatList(deletedItems)}.` : 'You can add it again from Discover.';
+}

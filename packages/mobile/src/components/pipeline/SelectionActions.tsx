@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
-import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/offers/comparison';
+import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/comparison/comparison';
 import { formatCount, joinFacts } from '@/domain/text';
 
 interface SelectionActionsProps {

@@ -29,11 +29,12 @@ export function useUpNextActions() {
         router.push({ pathname: '/compose', params: { programId, templateId, ...(coachId ? { coachId } : {}) } });
     };
 
-    const openItem = ({ kind, school }: UpNextItem) => {
+    const openItem = (item: UpNextItem) => {
+        const { school } = item;
         const openSection = (section: string) => router.push(`/program/${school.programId}?section=${section}`);
-        switch (kind) {
+        switch (item.kind) {
             case 'offerDeadline':
-                return openSection('offers');
+                return router.push(`/offer/${item.offer.id}`);
             case 'reply':
                 return openCompose(school, 'reply');
             case 'followUp':

@@ -1,8 +1,8 @@
 import { countDaysBetween, formatCalendarDate, formatRelativeDay, type CalendarDate } from '@/domain/dates';
+import { isDeadlineUrgent } from '@/domain/offers/deadline';
 import { formatCount, formatList } from '@/domain/text';
 
 import type { PipelineSchool } from './schools';
-import { getUrgentOfferDeadline } from './upNext';
 
 /** A date this recent is unambiguous without its year, which would not fit on a card. */
 const MAX_DAYS_WITHOUT_YEAR = 300;
@@ -16,9 +16,8 @@ export function describeLastContact({ latestLog }: PipelineSchool, today: Calend
 }
 
 /** Returns null unless an open offer is due soon. */
-export function describeOfferDeadline(school: PipelineSchool, today: CalendarDate): string | null {
-    const deadline = getUrgentOfferDeadline(school, today);
-    return deadline && `Offer ends ${formatRelativeDay(deadline, today)}`;
+export function describeOfferDeadline({ nextDueOffer: offer }: PipelineSchool, today: CalendarDate): string | null {
+    return offer && isDeadlineUrgent(offer, today) ? `Offer ends ${formatRelativeDay(offer.deadline, today)}` : null;
 }
 
 /** Names what is deleted together with `school`. */

@@ -7,6 +7,8 @@ import { findLatestLog } from './contactLogs';
 import { compareEntries } from './priorities';
 import { deriveStage, STAGES_FURTHEST_FIRST, type Stage } from './stages';
 
+type OfferWithDeadline = Offer & { deadline: CalendarDate };
+
 /** A pipeline entry with its derived values. Each field is a primitive or a stored object, so a shallow comparison detects a change. */
 export interface PipelineSchool {
     programId: string;
@@ -18,8 +20,9 @@ export interface PipelineSchool {
     latestLog: ContactLog | null;
     logCount: number;
     offerCount: number;
-    /** The earliest deadline among the open offers. */
-    offerDeadline: CalendarDate | null;
+    openOfferCount: number;
+    /** The open offer with the earliest deadline. */
+    nextDueOffer: OfferWithDeadline | null;
     hasCoachChange: boolean;
 }
 
@@ -43,6 +46,11 @@ function groupByProgram<Item extends { programId: string }>(items: readonly Item
         }
     }
     return groups;
+}
+
+function findNextDueOffer(openOffers: readonly Offer[]): OfferWithDeadline | null {
+    const datedOffers = openOffers.filter((offer): offer is OfferWithDeadline => offer.deadline !== null);
+    return datedOffers.sort((first, second) => first.deadline.localeCompare(second.deadline))[0] ?? null;
 }
 
 /** A slug is the program's name followed by its state code: "angelo-state-university-tx" gives "Angelo State University". */
@@ -81,7 +89,8 @@ export function buildPipelineSchools({
             stage: deriveStage(entry.stage, counts),
             latestLog: findLatestLog(programLogs),
             ...counts,
-            offerDeadline: openOffers.flatMap((offer) => offer.deadline ?? []).sort()[0] ?? null,
+            openOfferCount: openOffers.length,
+            nextDueOffer: findNextDueOffer(openOffers),
             hasCoachChange: alertsByProgram.has(programId),
         };
     });

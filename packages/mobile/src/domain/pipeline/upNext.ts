@@ -1,6 +1,6 @@
 import { addCalendarDays, type CalendarDate } from '@/domain/dates';
 import type { ProgramEvent } from '@/domain/programs';
-import type { ContactLog, Profile } from '@/domain/records';
+import type { ContactLog, Offer, Profile } from '@/domain/records';
 
 import { getFollowUpDate } from './followUps';
 import type { PipelineSchool } from './schools';
@@ -9,8 +9,9 @@ const OFFER_DEADLINE_LEAD_DAYS = 14;
 const EVENT_LEAD_DAYS = 21;
 
 export type UpNextItem = { school: PipelineSchool; date: CalendarDate } & (
-    | { kind: 'offerDeadline' | 'followUp' | 'coachChange' }
+    | { kind: 'offerDeadline'; offer: Offer }
     | { kind: 'reply'; log: ContactLog }
+    | { kind: 'followUp' | 'coachChange' }
     | { kind: 'event'; event: ProgramEvent }
 );
 
@@ -23,14 +24,9 @@ export function getActiveSchools(schools: readonly PipelineSchool[]): PipelineSc
     return schools.some((school) => school.stage === 'committed') ? [] : schools.filter((school) => school.stage !== 'declined');
 }
 
-/** Returns the offer deadline of `school` if it is at most OFFER_DEADLINE_LEAD_DAYS after `today`. */
-export function getUrgentOfferDeadline({ offerDeadline }: PipelineSchool, today: CalendarDate): CalendarDate | null {
-    return offerDeadline && offerDeadline <= addCalendarDays(today, OFFER_DEADLINE_LEAD_DAYS) ? offerDeadline : null;
-}
-
-function findOfferDeadline(school: PipelineSchool, today: CalendarDate): UpNextItem | null {
-    const date = getUrgentOfferDeadline(school, today);
-    return date ? { kind: 'offerDeadline', school, date } : null;
+function findOfferDeadline(school: PipelineSchool, lastDate: CalendarDate): UpNextItem | null {
+    const offer = school.nextDueOffer;
+    return offer && offer.deadline <= lastDate ? { kind: 'offerDeadline', school, date: offer.deadline, offer } : null;
 }
 
 function findReply(school: PipelineSchool): UpNextItem | null {
@@ -57,6 +53,7 @@ function findEvent(school: PipelineSchool, today: CalendarDate, lastDate: Calend
 /** Returns the pending actions by urgency: by kind, then earliest date, then in the order of `schools`. */
 export function buildUpNextItems(schools: readonly PipelineSchool[], profile: Profile | null, today: CalendarDate): UpNextItem[] {
     const activeSchools = getActiveSchools(schools);
+    const lastDeadline = addCalendarDays(today, OFFER_DEADLINE_LEAD_DAYS);
     const lastEventDate = addCalendarDays(today, EVENT_LEAD_DAYS);
     const collectItems = (findItem: (school: PipelineSchool) => UpNextItem | null) =>
         activeSchools
@@ -64,7 +61,7 @@ export function buildUpNextItems(schools: readonly PipelineSchool[], profile: Pr
             .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
 
     return [
-        ...collectItems((school) => findOfferDeadline(school, today)),
+        ...collectItems((school) => findOfferDeadline(school, lastDeadline)),
         ...collectItems(findReply),
         ...collectItems((school) => findFollowUp(school, profile, today)),
         ...collectItems((school) => findCoachChange(school, today)),

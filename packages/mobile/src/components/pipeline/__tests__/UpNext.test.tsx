@@ -49,12 +49,13 @@ describe('Up next on Pipeline', () => {
         expect(screen.queryByText('Reply to Angelo State')).toBeNull();
     });
 
-    it("opens an offer deadline at the school's offers", async () => {
-        const { user } = await renderApp({ route, records: { ...records, offers: [buildOffer({ deadline: '2027-01-15' })] } });
+    it('opens the offer whose deadline is near', async () => {
+        const offer = buildOffer({ deadline: '2027-01-15' });
+        const { user, getPathname } = await renderApp({ route, records: { ...records, offers: [offer] } });
 
         await user.press(getButton('Angelo State offer ends Friday. 6 days left'));
 
-        expect(screen.getByRole('tab', { name: 'Offers 1' })).toBeSelected();
+        expect(getPathname()).toBe(`/offer/${offer.id}`);
     });
 
     it.each([

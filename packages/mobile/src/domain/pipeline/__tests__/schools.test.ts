@@ -27,7 +27,7 @@ describe('buildPipelineSchools', () => {
             buildOffer({ deadline: null }),
         ];
 
-        expect(buildSchools({ offers, today: '2027-01-09' })[0]?.offerDeadline).toBe('2027-02-01');
+        expect(buildSchools({ offers, today: '2027-01-09' })[0]?.nextDueOffer?.deadline).toBe('2027-02-01');
     });
 
     it('flags a school with an unread alert', () => {

@@ -1,0 +1,5 @@
+import { PipelineScreen } from '@/components/pipeline/PipelineScreen';
+
+export default function PipelineRoute() {
+    return <PipelineScreen />;
+}

@@ -1,0 +1,5 @@
+import { SelectSchoolsScreen } from '@/components/pipeline/SelectSchoolsScreen';
+
+export default function SelectSchoolsRoute() {
+    return <SelectSchoolsScreen />;
+}

@@ -1,0 +1,5 @@
+import { UpNextScreen } from '@/components/pipeline/UpNextScreen';
+
+export default function UpNextRoute() {
+    return <UpNextScreen />;
+}

@@ -1,10 +1,12 @@
 from datetime import UTC, datetime, timedelta
 from typing import Any, TypeVar
 
+from django.contrib.postgres.fields import ArrayField
 from django.db.models import Model
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
+from rest_framework.exceptions import ParseError
 
 ModelT = TypeVar("ModelT", bound=Model)
 Fields = dict[str, "serializers.Field[Any, Any, Any, Any]"]
@@ -35,7 +37,17 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
         return _rename_fields(super().get_fields())
 
 
+class BoundedListField(serializers.ListField):
+    """Checks the length first. ListField validates every item of an oversized list before it refuses the list."""
+
+    def run_child_validation(self, data: list[Any]) -> Any:
+        self.run_validators(data)
+        return super().run_child_validation(data)
+
+
 class CamelCaseModelSerializer(serializers.ModelSerializer[ModelT]):
+    serializer_field_mapping = {**serializers.ModelSerializer.serializer_field_mapping, ArrayField: BoundedListField}
+
     def get_fields(self) -> Fields:
         return _rename_fields(super().get_fields())
 
@@ -62,5 +74,8 @@ class ErrorSerializer(CamelCaseSerializer):
 def validate_input(serializer_class: type[serializers.Serializer[Any]], data: object) -> dict[str, Any]:
     """Return the validated form of `data`, or raise the ValidationError that becomes a 400 response."""
     serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
+    try:
+        serializer.is_valid(raise_exception=True)
+    except RecursionError as error:
+        raise ParseError("The request body is nested too deeply.") from error
     return dict(serializer.validated_data)

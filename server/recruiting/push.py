@@ -9,8 +9,6 @@ from recruiting.conflicts import Resolution, StoredState, resolve_changes
 from recruiting.models import Tombstone, VersionedRow
 from recruiting.records import MODELS_BY_TYPE, Change, RecordKey, get_tombstones, get_user_records, group_ids_by_type
 
-PRIMARY_KEY_FIELD_NAMES = {"user", "id", "record_type"}
-
 
 def push_changes(*, locked_user: User, changes: Sequence[Change]) -> Resolution:
     """Store the changes that win and advance the user's version. The caller holds the lock on the user's row."""
@@ -57,8 +55,11 @@ def _upsert_rows(user: User, changes: Sequence[Change]) -> None:
         rows_by_model[type(row)].append(row)
 
     for model, rows in rows_by_model.items():
-        field_names = [field.name for field in model._meta.concrete_fields if field.name not in PRIMARY_KEY_FIELD_NAMES]
-        model._default_manager.bulk_create(rows, update_conflicts=True, unique_fields=["pk"], update_fields=field_names)
+        key_names = ["user", "id", "record_type"] if model is Tombstone else ["user", "id"]
+        other_names = [field.name for field in model._meta.concrete_fields if field.name not in key_names]
+        model._default_manager.bulk_create(
+            rows, update_conflicts=True, unique_fields=key_names, update_fields=other_names
+        )
 
 
 def _build_row(user_id: UUID, version: int, change: Change) -> VersionedRow:

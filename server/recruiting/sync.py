@@ -25,7 +25,7 @@ class SyncResult:
     rejections: list[Rejection]
 
 
-def sync_records(*, user: User, request: SyncRequest) -> SyncResult:
+def sync_account(*, user: User, request: SyncRequest) -> SyncResult:
     """Store a device's changes and return the next page, with the stored winner of each change that lost."""
     cursor = _get_start_cursor(user, request)
     if not request.changes:

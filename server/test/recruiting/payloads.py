@@ -1,11 +1,16 @@
 """Records as the app sends them, and helpers that call PUT /sync."""
 
 import uuid
+from typing import Any
+
+from rest_framework.test import APIClient
+
+JsonObject = dict[str, Any]
 
 PROGRAM_ID = "angelo-state-university-tx"
 REFERENCE_ID = "0b6f1d0c-8a43-4f0e-9d57-3f6f4c1f2a10"
 
-FIELDS_BY_TYPE = {
+FIELDS_BY_TYPE: dict[str, JsonObject] = {
     "profiles": {
         "mode": "highSchool",
         "firstName": "José",
@@ -109,11 +114,11 @@ RECORD_TYPES = list(FIELDS_BY_TYPE)
 NO_CHANGES = {record_type: [] for record_type in RECORD_TYPES}
 
 
-def build_record(record_type, **overrides):
+def build_record(record_type: str, **overrides: object) -> JsonObject:
     return {"id": str(uuid.uuid4()), "updatedAt": 1_000, **FIELDS_BY_TYPE[record_type], **overrides}
 
 
-def build_records(record_type, count):
+def build_records(record_type: str, count: int) -> list[JsonObject]:
     return [build_record(record_type) for _ in range(count)]
 
 
@@ -129,7 +134,7 @@ def put_sync(client, *, cursor=0, epoch=None, deletions=(), **changes):
     return client.put("/sync", {"cursor": cursor, "epoch": epoch, "changes": changes, "deletions": deletions})
 
 
-def sync_records(client, **request):
+def sync_records(client: APIClient, **request: object) -> JsonObject:
     response = put_sync(client, **request)
     assert response.status_code == 200, response.content
     return response.json()

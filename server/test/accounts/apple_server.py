@@ -1,0 +1,85 @@
+"""A loopback stand-in for the key, token and revocation endpoints of Sign in with Apple."""
+
+import hashlib
+import json
+import secrets
+import time
+from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+from urllib.parse import parse_qsl
+
+import jwt
+from cryptography.hazmat.primitives.asymmetric import ec, rsa
+
+ISSUER = "https://appleid.apple.com"
+BUNDLE_ID = "example.leadoff"
+TEAM_ID = "TEAM123456"
+SIGNING_KEY_ID = "apple-key"
+SIGNING_KEY = rsa.generate_private_key(public_exponent=65_537, key_size=2_048)
+CLIENT_KEY = ec.generate_private_key(ec.SECP256R1())
+NONCE = "raw-nonce"
+
+
+class AppleServer(ThreadingHTTPServer):
+    def __init__(self):
+        super().__init__(("127.0.0.1", 0), AppleRequestHandler)
+        self.unused_codes = set()
+        self.refresh_tokens = []
+        self.revoked_tokens = []
+        self.failing_paths = set()
+
+    def issue_credential(self, *, key=SIGNING_KEY, algorithm="RS256", key_id=SIGNING_KEY_ID, **claim_overrides):
+        """Return a body for POST /auth/apple. A claim that is overridden with None is omitted."""
+        claims = {
+            "iss": ISSUER,
+            "aud": BUNDLE_ID,
+            "exp": time.time() + 600,
+            "sub": "apple-subject",
+            "nonce": hashlib.sha256(NONCE.encode()).hexdigest(),
+            "email": "owner@example.com",
+            "email_verified": True,
+            **claim_overrides,
+        }
+        present_claims = {name: value for name, value in claims.items() if value is not None}
+        code = secrets.token_hex()
+        self.unused_codes.add(code)
+        identity_token = jwt.encode(present_claims, key, algorithm=algorithm, headers={"kid": key_id})
+        return {"identityToken": identity_token, "authorizationCode": code, "nonce": NONCE}
+
+    def build_response(self, path, form):
+        if path in self.failing_paths:
+            return 503, None
+        if path == "/auth/keys":
+            key = jwt.algorithms.RSAAlgorithm.to_jwk(SIGNING_KEY.public_key(), as_dict=True)
+            return 200, {"keys": [{**key, "kid": SIGNING_KEY_ID, "use": "sig", "alg": "RS256"}]}
+        if not is_client_authentic(form):
+            return 400, {"error": "invalid_client"}
+        if path == "/auth/revoke":
+            self.revoked_tokens.append(form["token"])
+            return 200, None
+        if form["grant_type"] != "authorization_code" or form["code"] not in self.unused_codes:
+            return 400, {"error": "invalid_grant"}
+        self.unused_codes.remove(form["code"])
+        self.refresh_tokens.append(secrets.token_hex())
+        return 200, {"token_type": "Bearer", "refresh_token": self.refresh_tokens[-1]}
+
+
+def is_client_authentic(form):
+    try:
+        claims = jwt.decode(form["client_secret"], CLIENT_KEY.public_key(), ["ES256"], audience=ISSUER, issuer=TEAM_ID)
+    except jwt.PyJWTError:
+        return False
+    return claims["sub"] == form["client_id"] == BUNDLE_ID
+
+
+class AppleRequestHandler(BaseHTTPRequestHandler):
+    def do_GET(self):
+        self.write_response({})
+
+    def do_POST(self):
+        self.write_response(dict(parse_qsl(self.rfile.read(int(self.headers["Content-Length"])).decode())))
+
+    def write_response(self, form):
+        status_code, body = self.server.build_response(self.path, form)
+        self.send_response(status_code)
+        self.end_headers()
+        self.wfile.write(b"" if body is None else json.dumps(body).encode())

@@ -38,7 +38,7 @@ export function useConfirm() {
         const confirmDiscard = () =>
             confirm({
                 title: 'Discard your changes?',
-                message: 'What you entered here has not been saved.',
+                message: 'What you entered isn’t saved yet.',
                 confirmLabel: 'Discard',
                 cancelLabel: 'Keep editing',
                 isDestructive: true,

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
 import { FormTextField } from '@/components/common/FormTextField';
+import { inputPresets } from '@/components/common/inputPresets';
 import { emailFormSchema } from '@/domain/signIn';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { requestSignInEmail } from '@/state/session/sessionThunks';
@@ -35,10 +36,8 @@ export function EmailForm({ initialEmail, onEmailSent }: EmailFormProps) {
                 name="email"
                 label="Email"
                 placeholder="you@example.com"
-                inputMode="email"
+                {...inputPresets.email}
                 autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
                 returnKeyType="send"
                 onSubmitEditing={() => handleSend()}
             />

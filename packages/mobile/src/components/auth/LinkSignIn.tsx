@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -34,7 +34,17 @@ export function LinkSignIn({ email, token }: SignInLink) {
         }
     }, [isExpectedLink]);
 
-    if (session?.email === email) {
+    const isSignedIn = session?.email === email;
+    const [wasSignedInOnOpen] = useState(isSignedIn);
+
+    useEffect(() => {
+        if (wasSignedInOnOpen) {
+            goBack();
+        }
+    }, [wasSignedInOnOpen, goBack]);
+
+    // After a new sign-in the route guards remove the earlier screens, so there is nothing to go back to.
+    if (isSignedIn && !wasSignedInOnOpen) {
         return <Redirect href="/" />;
     }
     if (error) {
@@ -51,7 +61,7 @@ export function LinkSignIn({ email, token }: SignInLink) {
             <UnusableLinkState isExpired={error.code === 'sign_in_token_expired'} />
         );
     }
-    if (isPending || isExpectedLink) {
+    if (isPending || isExpectedLink || isSignedIn) {
         return <WaitingState title="Signing you in" message={email} />;
     }
     const accountSwitchWarning = session ? ` You’ll be signed out of ${session.email || 'your current account'}.` : '';

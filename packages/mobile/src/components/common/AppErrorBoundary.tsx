@@ -14,7 +14,7 @@ export function AppErrorBoundary({ retry }: ErrorBoundaryProps) {
         <ThemeProvider theme={theme}>
             <StatusBar style="auto" />
             <View style={[styles.screen, { backgroundColor: theme.colors.background }]}>
-                <ErrorState message="Leadoff couldn't show this screen. Everything you saved is still here." onRetry={retry} />
+                <ErrorState message="Leadoff couldn’t show this screen. Everything you saved is still here." onRetry={retry} />
             </View>
         </ThemeProvider>
     );

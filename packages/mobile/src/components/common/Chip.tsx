@@ -13,6 +13,8 @@ interface ChipProps {
     onPress: () => void;
     isSelected?: boolean;
     isDisabled?: boolean;
+    /** For a ChipGrid, whose column sets the width. */
+    isStretched?: boolean;
     icon?: IconName;
     leading?: ReactNode;
     trailingIcon?: IconName;
@@ -28,6 +30,7 @@ export function Chip({
     onPress,
     isSelected = false,
     isDisabled,
+    isStretched,
     icon,
     leading,
     trailingIcon,
@@ -49,7 +52,7 @@ export function Chip({
             onPress={() => onPress()}
             style={({ pressed }) => [styles.target, (pressed || isDisabled) && styles.dimmed]}
         >
-            <View style={[styles.pill, colorStyle]}>
+            <View style={[styles.pill, colorStyle, isStretched && styles.stretched]}>
                 {icon ? <Icon name={icon} size={16} color={foreground} /> : leading}
                 <AppText variant="control" color={foreground} numberOfLines={1} style={styles.label}>
                     {label}
@@ -74,5 +77,6 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderRadius: radius.pill,
     },
+    stretched: { paddingHorizontal: 0 },
     label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Chip } from './Chip';
-import { ChipRow } from './ChipRow';
+import { ChipGrid } from './ChipGrid';
 import { FieldMessage } from './FieldMessage';
 import type { FormFieldBinding } from './formField';
 import { SectionHeader } from './SectionHeader';
@@ -27,17 +27,18 @@ export function FormChipGroup<Values extends FieldValues, Output>({
         <>
             <SectionHeader title={label} />
             <View>
-                <ChipRow role="radiogroup" aria-label={label}>
+                <ChipGrid columnCount={3} role="radiogroup" aria-label={label}>
                     {options.map((option) => (
                         <Chip
                             key={option.value}
                             role="radio"
+                            isStretched
                             label={option.label}
                             isSelected={option.value === field.value}
                             onPress={() => field.onChange(isClearable && option.value === field.value ? null : option.value)}
                         />
                     ))}
-                </ChipRow>
+                </ChipGrid>
                 <FieldMessage error={fieldState.error?.message} />
             </View>
         </>

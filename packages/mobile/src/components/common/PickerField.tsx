@@ -57,7 +57,7 @@ export function PickerField({
                     </View>
                     {!isClearable && <Icon name={icon} color="muted" />}
                 </Touchable>
-                {isClearable && <IconButton icon="close-circle" label={`Clear ${label}`} color="muted" onPress={onClear} />}
+                {isClearable && <IconButton icon="close" label={`Clear ${label}`} color="muted" onPress={onClear} />}
             </View>
             <FieldMessage error={error} helperText={helperText} />
         </View>

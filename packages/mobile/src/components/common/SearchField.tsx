@@ -36,12 +36,7 @@ export function SearchField({ label, action, ...inputProps }: SearchFieldProps) 
                     {...inputProps}
                 />
                 {inputProps.value !== '' && (
-                    <IconButton
-                        icon="close-circle"
-                        label="Clear search"
-                        color="muted"
-                        onPress={() => inputProps.onChangeText('')}
-                    />
+                    <IconButton icon="close" label="Clear search" color="muted" onPress={() => inputProps.onChangeText('')} />
                 )}
                 {action}
             </View>

@@ -39,16 +39,16 @@ export function SheetLayout({
     onHeightChange,
 }: SheetLayoutProps) {
     const { colors } = useAppTheme();
-    const insets = useSafeAreaInsets();
+    const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.lg);
     const [headerHeight, setHeaderHeight] = useState(0);
     const [bodyHeight, setBodyHeight] = useState(0);
     const [footerHeight, setFooterHeight] = useState(0);
 
     useEffect(() => {
         if (headerHeight > 0 && bodyHeight > 0 && footerHeight > 0) {
-            onHeightChange(Math.ceil(headerHeight + bodyHeight + footerHeight));
+            onHeightChange(Math.ceil(headerHeight + bodyHeight + footerHeight + bottomInset));
         }
-    }, [headerHeight, bodyHeight, footerHeight, onHeightChange]);
+    }, [headerHeight, bodyHeight, footerHeight, bottomInset, onHeightChange]);
 
     return (
         <View role="dialog" aria-label={title} testID="sheet" style={styles.fill}>
@@ -76,7 +76,7 @@ export function SheetLayout({
                 </View>
             </BottomSheetScrollView>
             <View
-                style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+                style={[styles.footer, { marginBottom: bottomInset }]}
                 onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
                 {footer}

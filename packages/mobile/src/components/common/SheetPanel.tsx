@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,10 +32,9 @@ export function SheetPanel({ isVisible, onDismiss, isFullHeight, hasUnsavedChang
 
     // The library's dynamic sizing measures only the scroll view, so it would leave out the header and the footer.
     const [contentHeight, setContentHeight] = useState(1);
-    const topInset = useSafeAreaInsets().top + spacing.xl;
-    const maxHeight = useWindowDimensions().height - topInset;
-    const height = isFullHeight ? maxHeight : Math.min(contentHeight, maxHeight);
+    const height = isFullHeight ? '100%' : contentHeight;
     const snapPoints = useMemo(() => [height], [height]);
+    const topInset = useSafeAreaInsets().top + spacing.xl;
 
     const requestDismiss = async () => {
         if (!hasUnsavedChanges || (await confirmDiscard())) {

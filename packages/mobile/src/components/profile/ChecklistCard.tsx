@@ -13,7 +13,7 @@ import { getProfileChecklist } from '@/domain/profile/checklist';
 import { getProfileFieldPath, PROFILE_FIELDS, type ProfileFields } from '@/domain/profile/fields';
 import { formatCount } from '@/domain/text';
 
-const COLLAPSED_FIELD_COUNT = 4;
+const MAX_COLLAPSED_CHIP_COUNT = 5;
 
 interface ChecklistCardProps {
     profile: ProfileFields;
@@ -23,7 +23,10 @@ export function ChecklistCard({ profile }: ChecklistCardProps) {
     const router = useRouter();
     const [isExpanded, setIsExpanded] = useState(false);
     const { missingFields, progress } = getProfileChecklist(profile);
-    const visibleFields = isExpanded ? missingFields : missingFields.slice(0, COLLAPSED_FIELD_COUNT);
+    const visibleFields =
+        isExpanded || missingFields.length <= MAX_COLLAPSED_CHIP_COUNT
+            ? missingFields
+            : missingFields.slice(0, MAX_COLLAPSED_CHIP_COUNT - 1);
     const hiddenFieldCount = missingFields.length - visibleFields.length;
 
     if (missingFields.length === 0) {

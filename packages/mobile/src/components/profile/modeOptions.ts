@@ -5,13 +5,13 @@ export const MODE_OPTIONS: SelectOption<PlayerMode>[] = [
     {
         value: 'highSchool',
         label: MODE_LABELS.highSchool,
-        description: 'I’m looking for my first college program.',
+        description: 'Finding my first college program',
         icon: 'school-outline',
     },
     {
         value: 'portal',
         label: MODE_LABELS.portal,
-        description: 'I play in college and want a new program.',
+        description: 'Moving to a new college program',
         icon: 'swap-horizontal',
     },
 ];

@@ -25,7 +25,7 @@ export function LinksEditor({ profile, focusedField }: EditorProps) {
             <FormTextField
                 {...bindField('videoUrl')}
                 placeholder="youtu.be/your-video"
-                helperText="Coaches watch this first. Make sure it opens without a login."
+                helperText="Make sure coaches can open it without a login."
                 {...inputPresets.url}
             />
             <SectionHeader title={PROFILE_FIELDS.socialUrls.label} />

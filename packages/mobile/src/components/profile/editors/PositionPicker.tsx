@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
-import { ChipRow } from '@/components/common/ChipRow';
+import { ChipGrid } from '@/components/common/ChipGrid';
 import { FieldMessage } from '@/components/common/FieldMessage';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { POSITIONS } from '@/domain/profile/choices';
@@ -19,11 +19,12 @@ export function PositionPicker({ value, onChange }: PositionPickerProps) {
         <>
             <SectionHeader title={PROFILE_FIELDS.positions.label} />
             <View>
-                <ChipRow>
+                <ChipGrid columnCount={5}>
                     {POSITIONS.map((position) => (
                         <Chip
                             key={position}
                             role="checkbox"
+                            isStretched
                             label={position}
                             isSelected={value.includes(position)}
                             onPress={() =>
@@ -33,7 +34,7 @@ export function PositionPicker({ value, onChange }: PositionPickerProps) {
                             }
                         />
                     ))}
-                </ChipRow>
+                </ChipGrid>
                 <FieldMessage
                     helperText={value.length > 0 ? `Coaches will see ${formatPositions(value)}.` : 'Pick your main position first.'}
                 />

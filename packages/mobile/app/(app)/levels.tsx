@@ -1,0 +1,5 @@
+import { LevelsScreen } from '@/components/stats/LevelsScreen';
+
+export default function LevelsRoute() {
+    return <LevelsScreen />;
+}

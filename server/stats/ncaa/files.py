@@ -2,10 +2,11 @@
 
 import gzip
 import zlib
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from functools import lru_cache
+from itertools import chain
 from pathlib import Path
 from typing import IO, cast
 
@@ -14,7 +15,7 @@ from stats.cells import CACHE_SIZE
 from stats.rosters import Player
 from tables.cells import create_choice_parser, parse_integer
 from tables.errors import TableError
-from tables.reader import Row, Table, read_table
+from tables.reader import Row, read_table
 
 SCHOOL_COLUMNS = ("school_id", "school_name", "ncaa_division")
 # In the order of HittingLine's fields, and of PitchingLine's fields after outs.
@@ -45,7 +46,7 @@ class SourceSeason:
 
 
 @contextmanager
-def open_table(path: Path, columns: Sequence[str], optional: Sequence[str] = ()) -> Iterator[Table]:
+def open_table(path: Path, columns: Sequence[str], optional: Sequence[str] = ()) -> Iterator[Iterable[Row]]:
     """Open `path`, or its gzipped copy. Errors raised while reading rows become SourceFileError."""
     compressed_path = path.with_name(f"{path.name}.gz")
     found_path = next((candidate for candidate in (path, compressed_path) if candidate.exists()), None)
@@ -53,7 +54,11 @@ def open_table(path: Path, columns: Sequence[str], optional: Sequence[str] = ())
         raise SourceFileError(f"{path.parent} has neither {path.name} nor {compressed_path.name}.")
     try:
         with path.open("rb") if found_path == path else gzip.open(compressed_path) as file:
-            yield read_table(cast(IO[bytes], file), required=("player_id", *columns), optional=optional)
+            rows = iter(read_table(cast(IO[bytes], file), required=("player_id", *columns), optional=optional))
+            first_row = next(rows, None)
+            if first_row is None:
+                raise SourceFileError(f"{found_path.name}: The file has a header and no data rows.")
+            yield chain([first_row], rows)
     except (TableError, OSError, EOFError, zlib.error) as error:
         raise SourceFileError(f"{found_path.name}: {error}") from error
 

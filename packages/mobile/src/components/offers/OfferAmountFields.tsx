@@ -1,0 +1,112 @@
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Card } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { ChipRow } from '@/components/common/ChipRow';
+import { FormTextField } from '@/components/common/FormTextField';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { formatUsd } from '@/domain/money';
+import { formatDollarInput, offerAmountsSchema, type AmountMode } from '@/domain/offers/offerForm';
+import { getPublishedCost, type ProgramSummary } from '@/domain/programs';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectProfile } from '@/state/records/recordSelectors';
+
+import { OfferFigures } from './OfferFigures';
+import type { OfferForm } from './offerFormType';
+
+const AMOUNT_MODE_OPTIONS: { value: AmountMode; label: string }[] = [
+    { value: 'dollars', label: 'Dollars' },
+    { value: 'percentOfCost', label: '% of cost' },
+    { value: 'percentOfTuition', label: '% of tuition' },
+];
+
+const AMOUNT_HELP = 'Scholarships and grants only. Leave out loans and NIL.';
+const DOLLAR_INPUT_PROPS = { prefix: '$', inputMode: 'decimal' } as const;
+
+interface OfferAmountFieldsProps {
+    form: OfferForm;
+    program: ProgramSummary | null;
+}
+
+export function OfferAmountFields({ form: { control, setValue, clearErrors }, program }: OfferAmountFieldsProps) {
+    const homeState = useAppSelector((state) => selectProfile(state)?.state ?? '');
+    const inputs = useWatch({ control, name: 'amounts' });
+    const publishedCost = program && getPublishedCost(program, homeState);
+    const { amountPerYearUsd = null, costOfAttendanceUsd = null } = offerAmountsSchema.safeParse(inputs).data ?? {};
+
+    // "50%" in the dollar input is a percent offer.
+    useEffect(() => {
+        if (inputs.amount.includes('%')) {
+            setValue('amounts.percent', inputs.amount.replace('%', '').trim());
+            setValue('amounts.amount', '');
+            setValue('amounts.amountMode', 'percentOfCost');
+            clearErrors('amounts');
+        }
+    }, [inputs.amount, setValue, clearErrors]);
+
+    const handleModeChange = (amountMode: AmountMode) => {
+        setValue('amounts.amountMode', amountMode);
+        clearErrors('amounts');
+    };
+
+    return (
+        <>
+            <SegmentedControl
+                role="radio"
+                label="How the offer was quoted"
+                options={AMOUNT_MODE_OPTIONS}
+                value={inputs.amountMode}
+                onChange={handleModeChange}
+            />
+            {inputs.amountMode === 'dollars' && (
+                <FormTextField
+                    control={control}
+                    name="amounts.amount"
+                    label="Amount per year"
+                    helperText={AMOUNT_HELP}
+                    {...DOLLAR_INPUT_PROPS}
+                />
+            )}
+            {inputs.amountMode !== 'dollars' && (
+                <FormTextField
+                    control={control}
+                    name="amounts.percent"
+                    label="Percent"
+                    suffix="%"
+                    inputMode="decimal"
+                    helperText={AMOUNT_HELP}
+                />
+            )}
+            {inputs.amountMode === 'percentOfTuition' && (
+                <FormTextField control={control} name="amounts.tuition" label="Tuition per year" {...DOLLAR_INPUT_PROPS} />
+            )}
+            <FormTextField
+                control={control}
+                name="amounts.cost"
+                label="Cost of attendance"
+                helperText="One year of tuition, fees, housing and meals, before aid."
+                {...DOLLAR_INPUT_PROPS}
+            />
+            {publishedCost && inputs.cost !== formatDollarInput(publishedCost.amountUsd) && (
+                <ChipRow>
+                    <Chip
+                        icon="auto-fix"
+                        label={`Use ${formatUsd(publishedCost.amountUsd)} (${publishedCost.year} ${publishedCost.label.toLowerCase()})`}
+                        onPress={() =>
+                            setValue('amounts.cost', formatDollarInput(publishedCost.amountUsd), {
+                                shouldDirty: true,
+                                shouldValidate: true,
+                            })
+                        }
+                    />
+                </ChipRow>
+            )}
+            {amountPerYearUsd !== null && (
+                <Card>
+                    <OfferFigures offer={{ amountPerYearUsd, costOfAttendanceUsd }} />
+                </Card>
+            )}
+        </>
+    );
+}

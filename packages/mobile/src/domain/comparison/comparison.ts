@@ -1,0 +1,35 @@
+import { findLeadingOffer, type OfferListing } from '../offers/listings';
+import type { PipelineSchool } from '../pipeline/schools';
+import { buildOfferRows } from './offerRows';
+import { buildSchoolRows } from './schoolRows';
+import type { Comparison, ComparisonContext } from './types';
+
+export const MIN_COMPARED_COUNT = 2;
+export const MAX_COMPARED_COUNT = 4;
+
+/** Returns the items that `ids` name, in that order. Repeated and unknown ids are skipped. */
+function pickItems<Item>(ids: readonly string[], items: readonly Item[], getId: (item: Item) => string): Item[] {
+    return [...new Set(ids)].flatMap((id) => items.filter((item) => getId(item) === id)).slice(0, MAX_COMPARED_COUNT);
+}
+
+export function compareOffers(
+    offerIds: readonly string[],
+    listings: readonly OfferListing[],
+    context: ComparisonContext
+): Comparison {
+    const columns = pickItems(offerIds, listings, ({ offer }) => offer.id);
+    const offers = columns.map(({ offer }) => offer);
+    return { columns, rows: buildOfferRows(offers, context) };
+}
+
+export function compareSchools(
+    programIds: readonly string[],
+    sources: { schools: readonly PipelineSchool[]; listings: readonly OfferListing[] },
+    context: ComparisonContext
+): Comparison {
+    const schools = pickItems(programIds, sources.schools, ({ programId }) => programId);
+    const columns = schools.map((school) => ({ school, offer: findLeadingOffer(sources.listings, school.programId) }));
+    const offers = columns.map(({ offer }) => offer);
+    const offerRows = offers.some(Boolean) ? buildOfferRows(offers, context) : [];
+    return { columns, rows: [...offerRows, ...buildSchoolRows(schools, context)] };
+}

@@ -6,6 +6,7 @@ import type { Services } from '@/services/types';
 
 import { DemoLogins } from './demo/DemoLogins';
 import { createFakeApi } from './fakeApi/createFakeApi';
+import { buildSampleAlerts } from './fakeApi/sampleAlerts';
 import { createBrowserStandIns } from './standIns/createBrowserStandIns';
 
 const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? '8000';
@@ -19,6 +20,7 @@ function getApiBaseUrl(): string {
 
 function createFakeApiServices(): Partial<Services> {
     const fakeApi = createFakeApi();
+    fakeApi.database.alerts = buildSampleAlerts(fakeApi.database);
     return {
         httpAdapter: fakeApi.adapter,
         openSocket: fakeApi.openSocket,

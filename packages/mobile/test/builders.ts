@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 
+import { BLANK_PROFILE } from '@/domain/profile/blankProfile';
 import type { ProgramDetail, ProgramEvent, StaffMember } from '@/domain/programs';
 import { getAlertReadId, getPipelineEntryId, PROFILE_ID } from '@/domain/recordIds';
 import type { AlertRead, ContactLog, CustomStaffMember, Draft, Offer, PipelineEntry, Profile, Template } from '@/domain/records';
@@ -22,44 +23,13 @@ function createId(): string {
 /** A profile as onboarding leaves it: a mode, a name and a graduation year. */
 export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     return {
+        ...BLANK_PROFILE,
         id: PROFILE_ID,
         updatedAt: CREATED_AT,
         mode: 'highSchool',
         firstName: 'Alex',
         lastName: 'Demo',
         gradYear: 2028,
-        highSchool: '',
-        city: '',
-        state: '',
-        phone: '',
-        contactEmail: '',
-        positions: [],
-        bats: null,
-        throws: null,
-        heightIn: null,
-        weightLb: null,
-        sixtyYard: null,
-        exitVelo: null,
-        fastballMph: null,
-        popTime: null,
-        gpa: null,
-        satScore: null,
-        actScore: null,
-        intendedMajor: '',
-        videoUrl: '',
-        socialUrls: [],
-        hsCoachName: '',
-        hsCoachEmail: '',
-        hsCoachPhone: '',
-        travelTeam: '',
-        travelCoachName: '',
-        travelCoachEmail: '',
-        travelCoachPhone: '',
-        portalEntryDate: null,
-        portalWindowClose: null,
-        commitmentDeadline: null,
-        currentCollege: '',
-        eligibilityYears: null,
         ...overrides,
     };
 }

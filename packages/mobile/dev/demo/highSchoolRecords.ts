@@ -15,15 +15,12 @@ import {
     WEST_TEXAS_AM,
 } from '@test/builders';
 
+import { DEPARTED_COACH, DEPARTURE_ALERT_ID } from '../fakeApi/sampleAlerts';
 import { buildEntries } from './buildEntries';
 
 const TRINITY = 'trinity-university-tx';
 const ST_MARYS = 'st-marys-university-tx';
 const CISCO = 'cisco-college-tx';
-
-// server/dev/sample_alerts.py creates the departed coach and the alert with these ids.
-const DEPARTED_COACH = { staffId: '5a1e0000-0000-4000-8000-000000000001', coachName: 'Lee Sycamore' };
-const DEPARTURE_ALERT_ID = '5a1e0000-0000-4000-8000-000000000002';
 
 function buildDemoProfile(gradYear: number): Profile {
     return buildProfile({

@@ -5,6 +5,7 @@ import { test as baseTest, expect, type BrowserContext, type Page } from '@playw
 import { toCalendarDate } from '@/domain/dates';
 import { buildHighSchoolRecords } from '@dev/demo/highSchoolRecords';
 import { buildPortalRecords } from '@dev/demo/portalRecords';
+import { PERMISSION_STORAGE_KEY } from '@dev/standIns/notificationStorageKeys';
 import { buildProfile } from '@test/builders';
 
 import { createSession, storeRecords, type Records } from './api';
@@ -19,19 +20,24 @@ interface SignInOptions {
     route?: string;
 }
 
-/** Fails the test on an uncaught exception in any page of `context`. */
-function failOnPageErrors(context: BrowserContext) {
+/** Grants notification permission, and fails the test on an uncaught exception in any page of `context`. */
+async function prepareContext(context: BrowserContext) {
+    await context.addInitScript((storageKey) => {
+        if (location.protocol === 'http:') {
+            localStorage[storageKey] ??= 'granted';
+        }
+    }, PERMISSION_STORAGE_KEY);
     context.on('weberror', (webError) => expect.soft(webError.error().stack).toBeUndefined());
 }
 
 export const test = baseTest.extend<{ secondDevice: Page }>({
     context: async ({ context }, provide) => {
-        failOnPageErrors(context);
+        await prepareContext(context);
         await provide(context);
     },
     secondDevice: async ({ browser }, provide) => {
         const context = await browser.newContext();
-        failOnPageErrors(context);
+        await prepareContext(context);
         await provide(await context.newPage());
         await context.close();
     },

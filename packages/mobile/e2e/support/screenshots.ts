@@ -25,7 +25,10 @@ export async function captureScreen(page: Page, name: string) {
         for (const colorScheme of ['dark', 'light'] as const) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(THEME_DELAY_MS);
-            await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, deviceName, `${name}.${colorScheme}.png`) });
+            await page.screenshot({
+                animations: 'disabled',
+                path: path.join(OUTPUT_DIRECTORY, deviceName, `${name}.${colorScheme}.png`),
+            });
         }
     }
 }

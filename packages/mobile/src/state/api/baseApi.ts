@@ -7,7 +7,7 @@ import type { ThunkExtra } from '../types';
 
 type ApiRequest = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data' | 'timeout'>;
 
-export type ApiResult<Data> = { data: Data } | { error: ApiError };
+export type ApiResult<Data> = { data: Data; error?: undefined } | { error: ApiError; data?: undefined };
 
 export async function sendRequest<Data>(request: ApiRequest, { extra, signal }: BaseQueryApi): Promise<ApiResult<Data>> {
     try {

@@ -31,8 +31,8 @@ export function createCachedQuery<Value, Argument>(buildRequest: (argument: Argu
         const accountId = selectAccountId(state);
         const url = httpClient.getUri({ ...request, baseURL: '' });
 
-        const result = selectIsOnline(state) ? await sendRequest<Value>(request, api) : { error: OFFLINE_ERROR };
-        if ('data' in result) {
+        const result: ApiResult<Value> = selectIsOnline(state) ? await sendRequest<Value>(request, api) : { error: OFFLINE_ERROR };
+        if (!result.error) {
             const entry = { url, value: result.data, isPinned };
             api.dispatch(enqueueCacheWrite((storage, ownerId) => writeCachedResponse(storage, ownerId, entry)));
             return { data: { value: result.data, isCached: false } };

@@ -52,7 +52,7 @@ test('the longest comparison prints on one page', async ({ page, context }) => {
         })
     );
     await signIn(page, { route: `/compare?programIds=${programIds}`, records: { offers } });
-    await expect(page.getByText('San Angelo, TX')).toBeVisible();
+    await expect(page.getByRole('cell', { name: 'San Angelo, TX' })).toBeVisible();
 
     await page.getByRole('button', { name: 'Share as PDF' }).click();
     const html = await page.getByTitle(/\.pdf$/).getAttribute('srcdoc');

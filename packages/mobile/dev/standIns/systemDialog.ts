@@ -1,6 +1,6 @@
 import { escapeHtml } from '@/domain/html';
 
-import './systemDialog.css';
+import { SYSTEM_DIALOG_STYLESHEET } from './systemDialogStylesheet';
 
 interface SystemDialogOptions<Action extends string> {
     title: string;
@@ -20,6 +20,7 @@ export function showSystemDialog<Action extends string>({
     dialog.className = 'system-dialog';
     dialog.ariaLabel = title;
     dialog.innerHTML = `
+        <style>${SYSTEM_DIALOG_STYLESHEET}</style>
         <header tabindex="-1" autofocus><h1>${escapeHtml(title)}</h1><small>Browser preview</small></header>
         <main>${contentHtml}</main>
         <form method="dialog">${buttonsHtml.join('')}</form>`;

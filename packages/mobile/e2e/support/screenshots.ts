@@ -14,11 +14,15 @@ const DEVICES = {
     phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } },
 };
 
+const selectedDevices = Object.entries(DEVICES).filter(
+    ([deviceName]) => process.env.SCREENSHOT_DEVICES?.includes(deviceName) ?? true
+);
+
 /** Saves the current state as screenshots/DEVICE/NAME.SCHEME.png, and leaves the page at phone size in light mode. */
 export async function captureScreen(page: Page, name: string) {
     const devtools = await page.context().newCDPSession(page);
     await page.mouse.move(0, 0);
-    for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {
+    for (const [deviceName, { viewport, insets }] of selectedDevices) {
         await page.setViewportSize(viewport);
         await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await page.waitForTimeout(LAYOUT_DELAY_MS);

@@ -1,5 +1,6 @@
 import type { components } from '@/services/api.generated';
 
+import { formatConference } from './conferences';
 import { joinFacts } from './text';
 
 export type Division = components['schemas']['Division'];
@@ -14,11 +15,6 @@ export interface PublishedCost {
     label: string;
     /** The academic year, such as "2024-25". */
     year: string;
-}
-
-/** "Lone Star Conference" becomes "Lone Star". */
-export function formatConference(conference: string | null): string {
-    return (conference ?? '').replace(/ Conference$/, '');
 }
 
 /** "San Angelo, TX" */
@@ -40,5 +36,5 @@ export function getPublishedCost(program: ProgramSummary, homeState: string): Pu
     }
     const residencyLabel = isResident ? 'In-state cost' : 'Out-of-state cost';
     const label = program.costInStateUsd === program.costOutOfStateUsd ? 'Yearly cost' : residencyLabel;
-    return { amountUsd, label, year: program.costYear ?? '' };
+    return { amountUsd, label, year: program.costYear };
 }

@@ -17,7 +17,7 @@ import { centeredContent, spacing } from '@/styles/tokens';
 
 import { Confetti } from './Confetti';
 
-const DIAMOND_HEIGHT_FRACTION = 0.24;
+const DIAMOND_HEIGHT_FRACTION = 0.22;
 const SNACKBAR_CLEARANCE = 132;
 
 interface CommitmentScreenProps {
@@ -66,7 +66,7 @@ export function CommitmentScreen({ programId }: CommitmentScreenProps) {
                             </AppText>
                         )}
                         <AppText align="center" style={styles.advice}>
-                            You came all the way home. Call your new coach, then thank the others who recruited you.
+                            Call your new coach, then thank the others who recruited you.
                         </AppText>
                         <Button label="Done" variant="accent" onPress={goBack} style={styles.button} />
                     </ScrollView>

@@ -6,7 +6,7 @@ import { useAppTheme } from '@/styles/theme';
 
 const PIECE_COUNT = 32;
 const FALL_ANIMATION = { duration: 1800, easing: Easing.out(Easing.cubic) };
-const COVERED_HEIGHT_FRACTION = 0.42;
+const COVERED_HEIGHT_FRACTION = 0.34;
 
 // Multiples of these two steps, modulo 1, spread points evenly over a square without forming a grid.
 const X_STEP = 0.7549;
@@ -20,7 +20,13 @@ interface ConfettiPieceProps {
 function ConfettiPiece({ index, progress }: ConfettiPieceProps) {
     const { stageColors } = useAppTheme();
     const { width, height } = useWindowDimensions();
-    const pieceColors = [stageColors.offered, stageColors.committed, stageColors.contacted, stageColors.inConversation];
+    const pieceColors = [
+        stageColors.offered,
+        stageColors.committed,
+        stageColors.contacted,
+        stageColors.inConversation,
+        stageColors.visited,
+    ];
     const fallDistance = ((index * Y_STEP) % 1) * height * COVERED_HEIGHT_FRACTION;
     const animatedStyle = useAnimatedStyle(() => ({
         transform: [{ translateY: progress.get() * fallDistance }, { rotate: `${progress.get() * (360 + index * 47)}deg` }],

@@ -37,7 +37,11 @@ export function OffersScreen() {
         chosenStatus ?? OFFER_STATUSES.find((candidate) => listings.some((listing) => listing.status === candidate)) ?? 'open';
     const visibleListings = listings.filter((listing) => listing.status === status);
     const visibleIds = visibleListings.map(({ offer }) => offer.id);
-    const addAction = { label: 'Add offer', icon: 'plus', onPress: () => router.push('/offer/new') } as const;
+    const handleAdd = () => {
+        setChosenStatus(undefined);
+        router.push('/offer/new');
+    };
+    const addAction = { label: 'Add offer', icon: 'plus', onPress: handleAdd } as const;
 
     if (listings.length === 0) {
         return (

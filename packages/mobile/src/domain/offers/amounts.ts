@@ -19,9 +19,9 @@ export function calculatePercentCovered(amountUsd: number, costUsd: number | nul
     return costUsd ? divideRoundingHalfUp(toCents(amountUsd) * 1000, toCents(costUsd)) / 10 : null;
 }
 
-/** `percent` has at most two decimal places. The result is rounded to cents. */
+/** `percent` has at most two decimal places. The result is rounded to whole dollars. */
 export function calculateAmountFromPercent(percent: number, baseUsd: number): number {
-    return divideRoundingHalfUp(toCents(baseUsd) * Math.round(percent * 100), 10_000) / 100;
+    return divideRoundingHalfUp(toCents(baseUsd) * Math.round(percent * 100), 1_000_000);
 }
 
 export function formatNetCost({ amountPerYearUsd, costOfAttendanceUsd }: OfferAmounts): string {

@@ -1,4 +1,9 @@
-.system-dialog[open] { display: flex; flex-direction: column; box-sizing: border-box; width: 560px; max-width: calc(100vw - 16px); max-height: calc(100vh - 96px); padding: 0; border: 0; border-radius: 16px; color-scheme: light dark; font: 15px/1.45 Inter_400Regular, system-ui, sans-serif; overflow-wrap: anywhere; }
+export const SYSTEM_DIALOG_STYLESHEET = `
+.system-dialog[open] {
+    display: flex; flex-direction: column; box-sizing: border-box;
+    width: 560px; max-width: calc(100vw - 16px); max-height: calc(100vh - 96px); padding: 0; border: 0; border-radius: 16px;
+    color-scheme: light dark; font: 15px/1.45 Inter_400Regular, system-ui, sans-serif; overflow-wrap: anywhere;
+}
 .system-dialog::backdrop { background: rgb(0 0 0 / 55%); }
 .system-dialog header { display: flex; align-items: baseline; justify-content: space-between; gap: 12px; padding: 16px 16px 8px; outline: 0; }
 .system-dialog h1 { margin: 0; font-size: 18px; }
@@ -12,3 +17,4 @@
 .system-dialog button:last-child { background: #0a60d8; color: white; }
 /* A US Letter page at 96 dots per inch, reduced to fit the dialog. */
 .system-dialog iframe { display: block; width: 816px; height: 1056px; margin: auto; border: 2px solid rgb(128 128 128 / 40%); background: white; }
+`;

@@ -41,7 +41,7 @@ def verify_identity_token(*, identity_token: str, nonce: str) -> AppleIdentity:
     try:
         claims = jwt.decode(
             identity_token,
-            _get_key_client(settings.APPLE_API_URL).get_signing_key_from_jwt(identity_token).key,
+            _get_key_client(settings.APPLE_API_URL).get_signing_key_from_jwt(identity_token),
             algorithms=["RS256"],
             issuer=APPLE_ISSUER,
             audience=settings.APPLE_BUNDLE_ID,
@@ -105,6 +105,7 @@ def _create_client_secret() -> str:
         "exp": now + CLIENT_SECRET_LIFETIME,
     }
     try:
-        return jwt.encode(claims, settings.APPLE_PRIVATE_KEY, algorithm="ES256", headers={"kid": settings.APPLE_KEY_ID})
-    except (jwt.InvalidKeyError, ValueError) as error:
+        key = jwt.Key.load(settings.APPLE_PRIVATE_KEY, "ES256")
+    except jwt.InvalidKeyError as error:
         raise AppleUnavailableError("APPLE_PRIVATE_KEY is not a PEM-encoded EC private key.") from error
+    return jwt.encode(claims, key, headers={"kid": settings.APPLE_KEY_ID})

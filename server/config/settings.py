@@ -93,7 +93,7 @@ AUTH_PASSWORD_VALIDATORS = [
 # Database
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
-# Under ASGI each request has its own thread, so connections are bounded only by a pool.
+# Without a pool each request thread would open its own connection, and a busy worker would exhaust PostgreSQL's.
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),

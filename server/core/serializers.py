@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from typing import Any, TypeVar
 
 from django.contrib.postgres.fields import ArrayField
@@ -14,6 +15,7 @@ Fields = dict[str, "serializers.Field[Any, Any, Any, Any]"]
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 
+@cache
 def convert_to_camel_case(name: str) -> str:
     first_word, *other_words = name.split("_")
     return first_word + "".join(word.capitalize() for word in other_words)

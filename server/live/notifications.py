@@ -3,13 +3,15 @@
 import asyncio
 import logging
 from collections.abc import Iterable
+from functools import partial
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
+from channels.layers import channel_layers
 from django.conf import settings
 from django.db import transaction
 from redis import RedisError
+
+from live.event_loop import run_on_event_loop
 
 logger = logging.getLogger(__name__)
 
@@ -34,11 +36,11 @@ def notify_sessions_revoked(*, user_id: UUID) -> None:
 
 
 def _send_on_commit(user_ids: list[UUID], event: dict[str, str]) -> None:
-    transaction.on_commit(lambda: async_to_sync(_send_event)(user_ids, event))
+    transaction.on_commit(lambda: run_on_event_loop(partial(_send_event, user_ids, event)))
 
 
 async def _send_event(user_ids: list[UUID], event: dict[str, str]) -> None:
-    channel_layer = get_channel_layer()
+    channel_layer = channel_layers["default"]
     try:
         for user_id in user_ids:
             async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):

@@ -1,3 +1,6 @@
+# django-stubs types path() for HTTP views only.
+# mypy: disable-error-code="arg-type, list-item"
+
 from channels.routing import URLRouter
 from channels.security.websocket import WebsocketDenier
 from django.urls import path, re_path

@@ -10,12 +10,14 @@ from django.db.models import Q, Value
 from accounts.models import User
 from core.limits import MAX_RECORDS_PER_SYNC
 from core.serializers import convert_to_camel_case
-from recruiting.models import SERVER_FIELD_NAMES, Tombstone
+from recruiting.conflicts import Resolution
+from recruiting.models import SERVER_FIELD_NAMES, Tombstone, VersionedRow
 from recruiting.records import MODELS_BY_TYPE, RecordKey, get_tombstones, get_user_records, group_ids_by_type
 
 JsonObject = dict[str, Any]
 
 TOMBSTONE_TABLE = "tombstones"
+MODELS_BY_TABLE: dict[str, type[VersionedRow]] = {**MODELS_BY_TYPE, TOMBSTONE_TABLE: Tombstone}
 
 
 @dataclass(frozen=True)
@@ -46,11 +48,23 @@ def pull_page(*, user: User, cursor: int, extra_keys: Sequence[RecordKey] = ()) 
     tombstones = get_tombstones(user.id, extra_keys)
     if TOMBSTONE_TABLE in tables:
         tombstones |= Tombstone.objects.filter(in_page, user_id=user.id)
-    deletions = [
-        {"type": tombstone.record_type, "id": tombstone.id, "updatedAt": tombstone.updated_at}
-        for tombstone in tombstones.order_by("version")
-    ]
+    tombstone_rows = tombstones.order_by("version").values_list("record_type", "id", "updated_at")
+    deletions = [_format_deletion(*row) for row in tombstone_rows]
     return Page(cursor=last_version, has_more=len(versions) > len(page_versions), changes=changes, deletions=deletions)
+
+
+def pull_page_after_push(*, user: User, cursor: int, resolution: Resolution) -> Page:
+    if cursor + len(resolution.accepted_changes) < user.sync_version:
+        return pull_page(user=user, cursor=cursor, extra_keys=resolution.superseded_keys)
+
+    # The usual case: only the device's own changes follow its cursor, and those need not be read back.
+    page = pull_page(user=user, cursor=user.sync_version, extra_keys=resolution.superseded_keys)
+    for change in resolution.accepted_changes:
+        if change.values is None:
+            page.deletions.append(_format_deletion(*change.key, change.updated_at))
+        else:
+            page.changes[change.key.type].append(_format_record(change.values))
+    return page
 
 
 def _list_next_versions(user: User, cursor: int) -> list[tuple[int, str]]:
@@ -62,15 +76,22 @@ def _list_next_versions(user: User, cursor: int) -> list[tuple[int, str]]:
         model._default_manager.filter(user_id=user.id, version__range=(cursor + 1, user.sync_version))
         .order_by("version")
         .values_list("version", Value(table))[:row_limit]
-        for table, model in {**MODELS_BY_TYPE, TOMBSTONE_TABLE: Tombstone}.items()
+        for table, model in MODELS_BY_TABLE.items()
     )
     return list(first_query.union(*other_queries, all=True).order_by("version")[:row_limit])
 
 
 def _read_records(user_id: UUID, record_type: str, condition: Q) -> list[JsonObject]:
-    """Return rows in their serializer's shape without running it: every column type renders to JSON as it is."""
     model_fields = MODELS_BY_TYPE[record_type]._meta.fields
     field_names = [field.name for field in model_fields if field.name not in SERVER_FIELD_NAMES]
-    json_keys = [convert_to_camel_case(name) for name in field_names]
-    rows = get_user_records(user_id, record_type).filter(condition).order_by("version").values_list(*field_names)
-    return [dict(zip(json_keys, row, strict=True)) for row in rows]
+    rows = get_user_records(user_id, record_type).filter(condition).order_by("version").values(*field_names)
+    return [_format_record(row) for row in rows]
+
+
+def _format_record(values: dict[str, Any]) -> JsonObject:
+    """Return the serializer's shape without running it: every column type renders to JSON as it is."""
+    return {convert_to_camel_case(name): value for name, value in values.items()}
+
+
+def _format_deletion(record_type: str, record_id: UUID, updated_at: int) -> JsonObject:
+    return {"type": record_type, "id": record_id, "updatedAt": updated_at}

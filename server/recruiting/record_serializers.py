@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.validators import ProhibitSurrogateCharactersValidator
 
 from core.errors import FieldErrors, get_field_errors
 from core.serializers import CamelCaseModelSerializer, Fields
@@ -38,8 +39,17 @@ class RecordSerializer(CamelCaseModelSerializer[Any]):
             # A write replaces the whole record, so an omitted field would erase its stored value.
             field.required = True
             if isinstance(field, serializers.CharField):
-                field.trim_whitespace = False
+                _configure_text_field(field)
         return fields
+
+
+def _configure_text_field(field: serializers.CharField) -> None:
+    # The server's copy replaces the phone's on a tie, so it must be identical.
+    field.trim_whitespace = False
+    # JsonParser already refuses lone surrogates, and this validator visits each character in Python.
+    field.validators = [
+        validator for validator in field.validators if not isinstance(validator, ProhibitSurrogateCharactersValidator)
+    ]
 
 
 class ProfileSerializer(RecordSerializer):

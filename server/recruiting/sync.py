@@ -6,7 +6,7 @@ from django.db import transaction
 from accounts.models import User
 from accounts.sessions import AccountDeletedError
 from live.notifications import notify_records_changed
-from recruiting.pull import Page, pull_page
+from recruiting.pull import Page, pull_page, pull_page_after_push
 from recruiting.push import push_changes
 from recruiting.records import Change, Rejection
 
@@ -34,7 +34,7 @@ def sync_account(*, user: User, request: SyncRequest) -> SyncResult:
     with transaction.atomic():
         locked_user = _lock_user(user)
         resolution = push_changes(locked_user=locked_user, changes=request.changes)
-        page = pull_page(user=locked_user, cursor=cursor, extra_keys=resolution.superseded_keys)
+        page = pull_page_after_push(user=locked_user, cursor=cursor, resolution=resolution)
         if resolution.accepted_changes:
             notify_records_changed(user_id=user.id)
     return SyncResult(page=page, rejections=request.rejections + resolution.rejections)

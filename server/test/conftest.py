@@ -4,6 +4,7 @@ from django.core.cache import cache
 from django.utils import timezone
 from rest_framework.test import APIClient
 
+from test.accounts.apple_server import run_apple_server
 from test.accounts.factories import UserFactory, create_user_client
 from test.accounts.sign_in_mail import parse_sign_in_mail
 
@@ -58,3 +59,9 @@ def request_sign_in_mail(api_client, mailoutbox, django_capture_on_commit_callba
         return parse_sign_in_mail(mailoutbox[-1].body)
 
     return request_mail
+
+
+@pytest.fixture
+def apple_server(settings):
+    with run_apple_server(settings) as server:
+        yield server

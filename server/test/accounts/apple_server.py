@@ -3,12 +3,15 @@
 import hashlib
 import json
 import secrets
+import threading
 import time
+from contextlib import contextmanager
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qsl
 
 import jwt
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
+from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 ISSUER = "https://appleid.apple.com"
 BUNDLE_ID = "example.leadoff"
@@ -16,6 +19,7 @@ TEAM_ID = "TEAM123456"
 SIGNING_KEY_ID = "apple-key"
 SIGNING_KEY = rsa.generate_private_key(public_exponent=65_537, key_size=2_048)
 CLIENT_KEY = ec.generate_private_key(ec.SECP256R1())
+CLIENT_KEY_PEM = CLIENT_KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
 NONCE = "raw-nonce"
 
 
@@ -42,7 +46,8 @@ class AppleServer(ThreadingHTTPServer):
         present_claims = {name: value for name, value in claims.items() if value is not None}
         code = secrets.token_hex()
         self.unused_codes.add(code)
-        identity_token = jwt.encode(present_claims, key, algorithm=algorithm, headers={"kid": key_id})
+        signing_key = key and jwt.Key.load(key, algorithm)
+        identity_token = jwt.encode(present_claims, signing_key, algorithm=algorithm, headers={"kid": key_id})
         return {"identityToken": identity_token, "authorizationCode": code, "nonce": NONCE}
 
     def build_response(self, path, form):
@@ -64,8 +69,9 @@ class AppleServer(ThreadingHTTPServer):
 
 
 def is_client_authentic(form):
+    key = jwt.Key.load(CLIENT_KEY.public_key(), "ES256")
     try:
-        claims = jwt.decode(form["client_secret"], CLIENT_KEY.public_key(), ["ES256"], audience=ISSUER, issuer=TEAM_ID)
+        claims = jwt.decode(form["client_secret"], key, ["ES256"], audience=ISSUER, issuer=TEAM_ID)
     except jwt.PyJWTError:
         return False
     return claims["sub"] == form["client_id"] == BUNDLE_ID
@@ -83,3 +89,17 @@ class AppleRequestHandler(BaseHTTPRequestHandler):
         self.send_response(status_code)
         self.end_headers()
         self.wfile.write(b"" if body is None else json.dumps(body).encode())
+
+
+@contextmanager
+def run_apple_server(settings):
+    """Start the stand-in and point the Apple variables of the `settings` fixture at it."""
+    with AppleServer() as server:
+        settings.APPLE_API_URL = f"http://127.0.0.1:{server.server_port}"
+        settings.APPLE_BUNDLE_ID = BUNDLE_ID
+        settings.APPLE_TEAM_ID = TEAM_ID
+        settings.APPLE_KEY_ID = "client-key"
+        settings.APPLE_PRIVATE_KEY = CLIENT_KEY_PEM
+        threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}, daemon=True).start()
+        yield server
+        server.shutdown()

@@ -49,6 +49,7 @@ def test_push_tokens_end_at_once(owner, owner_client):
     assert not Device.objects.exists()
 
 
+@pytest.mark.django_db(transaction=True)
 def test_purge_leaves_only_unlinked_token_hashes(owner_client, request_sign_in_mail):
     deletion = build_deletion("offers", build_record("offers"), 1)
     sync_records(owner_client, **build_records_of_every_type(), deletions=[deletion])

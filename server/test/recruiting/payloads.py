@@ -94,7 +94,7 @@ FIELDS_BY_TYPE: dict[str, JsonObject] = {
         "templateId": "follow-up",
         "channel": "dm",
         "subject": "",
-        "body": "Coach,\n\nThank you.",
+        "body": "Coach,\n\n" + "I would like to learn more about your program. " * 15,
         "aiGenerated": False,
         "status": "draft",
         "sentAt": None,
@@ -138,3 +138,9 @@ def sync_records(client: APIClient, **request: object) -> JsonObject:
     response = put_sync(client, **request)
     assert response.status_code == 200, response.content
     return response.json()
+
+
+def push_and_pull(client, **request):
+    """Return a complete pull that follows the request, which shows what the database holds."""
+    sync_records(client, **request)
+    return sync_records(client)

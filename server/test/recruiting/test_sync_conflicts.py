@@ -1,6 +1,6 @@
 import pytest
 
-from test.recruiting.payloads import NO_CHANGES, build_deletion, build_record, sync_records
+from test.recruiting.payloads import NO_CHANGES, build_deletion, build_record, push_and_pull, sync_records
 
 OFFER = build_record("offers", updatedAt=5_000, notes="stored")
 
@@ -14,7 +14,7 @@ def cursor(owner_client):
 def test_edit_from_a_slow_clock_wins_by_one_millisecond(owner_client, cursor):
     edit = {**OFFER, "updatedAt": 5_001, "notes": "edited"}
 
-    assert sync_records(owner_client, cursor=cursor, offers=[edit])["changes"]["offers"] == [edit]
+    assert push_and_pull(owner_client, cursor=cursor, offers=[edit])["changes"]["offers"] == [edit]
 
 
 @pytest.mark.parametrize("updated_at", [4_999, 5_000], ids=["earlier", "tie"])
@@ -45,7 +45,7 @@ def test_later_deletion_wins_when_the_edit_syncs_first(owner_client, cursor):
     deletion = build_deletion("offers", OFFER, 7_000)
     sync_records(owner_client, cursor=cursor, offers=[{**OFFER, "updatedAt": 6_000}])
 
-    response = sync_records(owner_client, cursor=cursor, deletions=[deletion])
+    response = push_and_pull(owner_client, cursor=cursor, deletions=[deletion])
 
     assert (response["changes"], response["deletions"]) == (NO_CHANGES, [deletion])
 

@@ -1,7 +1,7 @@
 import pytest
 
 from accounts.models import User
-from test.recruiting.payloads import build_deletion, build_record, build_records, put_sync, sync_records
+from test.recruiting.payloads import build_deletion, build_record, build_records, push_and_pull, put_sync, sync_records
 
 OFFER = build_record("offers")
 TEXT_LIMITS = [
@@ -25,7 +25,7 @@ def full_account(owner_client):
 def test_text_at_its_limit_is_stored(owner_client, record_type, field_name, limit):
     record = build_record(record_type, **{field_name: "https://".ljust(limit, "é")})
 
-    assert sync_records(owner_client, **{record_type: [record]})["changes"][record_type] == [record]
+    assert push_and_pull(owner_client, **{record_type: [record]})["changes"][record_type] == [record]
 
 
 @pytest.mark.parametrize(("record_type", "field_name", "limit"), TEXT_LIMITS)

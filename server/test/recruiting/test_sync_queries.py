@@ -12,7 +12,7 @@ def test_idle_sync_only_authenticates(owner_client, django_assert_num_queries):
 
 @pytest.mark.parametrize("record_count", [1, 500])
 def test_push_query_count_is_constant(owner_client, django_assert_num_queries, record_count):
-    with django_assert_num_queries(10):
+    with django_assert_num_queries(8):
         sync_records(owner_client, contactLogs=build_records("contactLogs", record_count))
 
 

@@ -2,7 +2,7 @@ import pytest
 from django.db import IntegrityError
 
 from recruiting.models import Offer
-from test.recruiting.payloads import build_record, build_records, sync_records
+from test.recruiting.payloads import build_record, build_records, push_and_pull, sync_records
 
 
 @pytest.mark.parametrize(
@@ -59,7 +59,7 @@ def test_invalid_value_is_rejected_by_field(owner_client, record_type, field_nam
 def test_boundary_value_is_stored(owner_client, record_type, field_name, value):
     record = build_record(record_type, **{field_name: value})
 
-    assert sync_records(owner_client, **{record_type: [record]})["changes"][record_type] == [record]
+    assert push_and_pull(owner_client, **{record_type: [record]})["changes"][record_type] == [record]
 
 
 def test_omitted_field_is_rejected(owner_client):

@@ -1,13 +1,49 @@
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from functools import reduce
+from operator import or_
 from typing import Any
 
-from django.db.models import Case, Count, Expression, F, Q, TextChoices, When, Window
+from django.db.models import Case, Expression, F, OrderBy, Q, TextChoices, When
+from django.db.models.expressions import RawSQL
 
 from directory.models import Program
 from directory.search_text import NAME_DELIMITER, TERM_DELIMITER, split_keywords
 
 PAGE_SIZE = 50
+SUMMARY_FIELD_NAMES = [
+    "id",
+    "name",
+    "short_name",
+    "nickname",
+    "division",
+    "conference",
+    "city",
+    "state",
+    "public",
+    "enrollment",
+    "primary_color",
+    "cost_in_state_usd",
+    "cost_out_of_state_usd",
+    "cost_year",
+    "website_url",
+    "athletics_url",
+]
+
+# As Case and Window expressions, these two take the ORM longer to compile than the rest of the query.
+MATCH_COUNT = RawSQL("COUNT(*) OVER ()", [])
+RANK_SQL = """
+    CASE
+        WHEN search_names LIKE %s THEN 0       -- the whole short name
+        WHEN search_names LIKE %s THEN 1       -- another whole name
+        WHEN search_names LIKE %s THEN 2       -- the start of the short name
+        WHEN search_name_terms LIKE %s THEN 3  -- consecutive words of a name
+        WHEN search_terms LIKE %s THEN 4       -- the nickname, location or initials
+        ELSE 5                                 -- separate words
+    END
+"""
+# Never evaluated itself. Each search clones it, which saves resolving the field names again.
+SUMMARY_ROWS = Program.objects.filter(active=True).values_list(*SUMMARY_FIELD_NAMES, MATCH_COUNT)
 
 
 class EnrollmentBand(TextChoices):
@@ -52,38 +88,39 @@ class ProgramPage:
     count: int
     next_page: int | None
     rows: list[tuple[Any, ...]]
+    """The values of SUMMARY_FIELD_NAMES for each program."""
 
 
-def search_programs(query: ProgramQuery, *, field_names: Sequence[str]) -> ProgramPage:
-    """Return `field_names` of one page of the matching active programs. The order is total, so pages never overlap."""
+def search_programs(query: ProgramQuery) -> ProgramPage:
+    """Return one page of the matching active programs. The order is total, so pages never overlap."""
     keywords = split_keywords(query.text)
     if query.text and not keywords:
         return ProgramPage(count=0, next_page=None, rows=[])
 
-    programs = Program.objects.filter(_build_filter_condition(query) & build_text_condition(keywords))
+    matches = SUMMARY_ROWS.filter(*_build_conditions(query, keywords))
     offset = (query.page - 1) * PAGE_SIZE
-    ordered_programs = programs.order_by(*_build_ordering(query, keywords), "sort_name", "id")
-    rows = list(ordered_programs.values_list(*field_names, Window(Count("*")))[offset : offset + PAGE_SIZE])
+    rows = list(matches.order_by(*_build_ordering(query, keywords), "sort_name", "id")[offset : offset + PAGE_SIZE])
     if not rows:
         # Each row carries the count, so only a page past the end needs a second query.
-        return ProgramPage(count=programs.count() if offset else 0, next_page=None, rows=[])
+        return ProgramPage(count=matches.count() if offset else 0, next_page=None, rows=[])
     count = rows[0][-1]
     next_page = query.page + 1 if offset + PAGE_SIZE < count else None
     return ProgramPage(count=count, next_page=next_page, rows=[row[:-1] for row in rows])
 
 
-def _build_filter_condition(query: ProgramQuery) -> Q:
-    condition = Q(active=True)
-    for field_name, values in (
-        ("division", query.divisions),
-        ("conference", query.conferences),
-        ("state", query.states),
-    ):
-        if values:
-            condition &= Q((f"{field_name}__in", values))
+def _build_conditions(query: ProgramQuery, keywords: Sequence[str]) -> Iterator[Q]:
+    if keywords:
+        yield build_text_condition(keywords)
+    if query.divisions:
+        yield Q(division__in=query.divisions)
+    if query.conferences:
+        yield Q(conference__in=query.conferences)
+    if query.states:
+        yield Q(state__in=query.states)
     if query.public is not None:
-        condition &= Q(public=query.public)
-    return condition & Q(*(ENROLLMENT_CONDITIONS[band] for band in query.enrollment_bands), _connector=Q.OR)
+        yield Q(public=query.public)
+    if query.enrollment_bands:
+        yield reduce(or_, (ENROLLMENT_CONDITIONS[band] for band in query.enrollment_bands))
 
 
 def build_text_condition(keywords: Sequence[str]) -> Q:
@@ -94,28 +131,22 @@ def build_text_condition(keywords: Sequence[str]) -> Q:
 
 
 def _build_ordering(query: ProgramQuery, keywords: Sequence[str]) -> list[Expression | str]:
-    cost = Case(When(state=query.home_state, then="cost_in_state_usd"), default="cost_out_of_state_usd")
     match query.sort:
-        case ProgramSort.COST:
-            return [cost.asc(nulls_last=True)]
-        case ProgramSort.COST_DESCENDING:
-            return [cost.desc(nulls_last=True)]
+        case ProgramSort.RELEVANCE if keywords:
+            return [_build_rank("".join(keywords)), "division"]
+        case ProgramSort.COST | ProgramSort.COST_DESCENDING:
+            cost = Case(When(state=query.home_state, then="cost_in_state_usd"), default="cost_out_of_state_usd")
+            return [OrderBy(cost, descending=query.sort == ProgramSort.COST_DESCENDING, nulls_last=True)]
         case ProgramSort.ENROLLMENT:
             return [F("enrollment").asc(nulls_last=True)]
         case ProgramSort.ENROLLMENT_DESCENDING:
             return [F("enrollment").desc(nulls_last=True)]
-        case ProgramSort.RELEVANCE if keywords:
-            return [_build_rank("".join(keywords)), "division"]
         case _:
             return []
 
 
-def _build_rank(phrase: str) -> Case:
-    lookups = (
-        ("search_names__startswith", NAME_DELIMITER + phrase + NAME_DELIMITER),
-        ("search_names__contains", NAME_DELIMITER + phrase + NAME_DELIMITER),
-        ("search_names__startswith", NAME_DELIMITER + phrase),
-        ("search_name_terms__contains", TERM_DELIMITER + phrase),
-        ("search_terms__contains", TERM_DELIMITER + phrase),
-    )
-    return Case(*(When(Q(lookup), then=rank) for rank, lookup in enumerate(lookups)), default=len(lookups))
+def _build_rank(phrase: str) -> RawSQL:
+    """`phrase` has only letters and digits, so it needs no escaping in a LIKE pattern."""
+    name, term = NAME_DELIMITER + phrase, TERM_DELIMITER + phrase
+    whole_name = name + NAME_DELIMITER
+    return RawSQL(RANK_SQL, [f"{whole_name}%", f"%{whole_name}%", f"{name}%", f"%{term}%", f"%{term}%"])

@@ -7,7 +7,7 @@ from rest_framework import serializers
 from core.limits import MAX_TEXT_LENGTH
 from core.serializers import CamelCaseModelSerializer, CamelCaseSerializer
 from directory.models import Division, Event, Program, StaffMember
-from directory.search import PAGE_SIZE, EnrollmentBand, ProgramSort
+from directory.search import PAGE_SIZE, SUMMARY_FIELD_NAMES, EnrollmentBand, ProgramSort
 from directory.states import STATE_NAMES
 
 MAX_PAGE_NUMBER = 10_000
@@ -45,24 +45,7 @@ class ProgramQuerySerializer(CamelCaseSerializer):
 class ProgramSummarySerializer(CamelCaseModelSerializer[Program]):
     class Meta:
         model = Program
-        fields = read_only_fields = [
-            "id",
-            "name",
-            "short_name",
-            "nickname",
-            "division",
-            "conference",
-            "city",
-            "state",
-            "public",
-            "enrollment",
-            "primary_color",
-            "cost_in_state_usd",
-            "cost_out_of_state_usd",
-            "cost_year",
-            "website_url",
-            "athletics_url",
-        ]
+        fields = read_only_fields = SUMMARY_FIELD_NAMES
 
 
 class ProgramPageSerializer(CamelCaseSerializer):
@@ -73,11 +56,13 @@ class ProgramPageSerializer(CamelCaseSerializer):
 
 class StaffMemberSerializer(CamelCaseModelSerializer[StaffMember]):
     program_id = serializers.CharField()
+    # An unknown address is "", which the schema's email format would not allow.
+    email = serializers.CharField()
 
     class Meta:
         model = StaffMember
-        read_only_fields = ["id", "name", "title", "role", "email", "phone", "social", "started_at"]
-        fields = [*read_only_fields, "program_id"]
+        read_only_fields = ["id", "name", "title", "role", "phone", "social", "started_at"]
+        fields = [*read_only_fields, "program_id", "email"]
 
 
 class EventSerializer(CamelCaseModelSerializer[Event]):

@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 
 from core.serializers import convert_to_camel_case, validate_input
 from directory.queries import get_filter_options, get_program_details
-from directory.search import ProgramQuery, search_programs
+from directory.search import SUMMARY_FIELD_NAMES, ProgramQuery, search_programs
 from directory.serializers import (
     ProgramDetailListSerializer,
     ProgramDetailSerializer,
@@ -14,10 +14,10 @@ from directory.serializers import (
     ProgramIdsSerializer,
     ProgramPageSerializer,
     ProgramQuerySerializer,
-    ProgramSummarySerializer,
 )
 
-SUMMARY_FIELD_NAMES = ProgramSummarySerializer.Meta.fields
+# Shared by all requests: run_validation keeps no state, and building the fields costs more than validating them.
+QUERY_SERIALIZER = ProgramQuerySerializer()
 SUMMARY_KEYS = [convert_to_camel_case(name) for name in SUMMARY_FIELD_NAMES]
 
 
@@ -25,8 +25,8 @@ class ProgramListView(APIView):
     @extend_schema(operation_id="searchPrograms", parameters=[ProgramQuerySerializer], responses=ProgramPageSerializer)
     def get(self, request: Request) -> Response:
         """Search and filter the directory, 50 programs a page."""
-        query = ProgramQuery(**validate_input(ProgramQuerySerializer, request.query_params))
-        page = search_programs(query, field_names=SUMMARY_FIELD_NAMES)
+        query = ProgramQuery(**QUERY_SERIALIZER.run_validation(request.query_params))
+        page = search_programs(query)
         # Every summary field is a JSON type in the database, so the rows skip model and serializer instances.
         results = [dict(zip(SUMMARY_KEYS, row, strict=True)) for row in page.rows]
         return Response({"count": page.count, "nextPage": page.next_page, "results": results})

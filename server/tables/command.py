@@ -27,7 +27,7 @@ class ImportCommand(BaseCommand):
         except OSError as error:
             raise CommandError(f"Cannot read {path}: {error.strerror}.") from error
         except TableError as error:
-            raise CommandError(f"Nothing was imported.\n{error}") from error
+            raise CommandError(f"Nothing was imported from {path}.\n{error}") from error
 
         if dry_run or options["verbosity"] > 1:
             for change in report.list_changes():

@@ -2403,10 +2403,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/StaffRole'
           readOnly: true
-        email:
-          type: string
-          format: email
-          readOnly: true
         phone:
           type: string
           readOnly: true
@@ -2422,6 +2418,8 @@ components:
           readOnly: true
           title: Start date
         programId:
+          type: string
+        email:
           type: string
       required:
       - email
@@ -2471,6 +2469,7 @@ components:
       - AK
       - AZ
       - AR
+      - BC
       - CA
       - CO
       - CT

@@ -20,7 +20,7 @@ export function FirstSyncScreen() {
             {failure && !isRefreshing ? (
                 <ErrorState
                     title="Couldn’t load your account"
-                    message={`${SYNC_FAILURE_TEXT[failure]} This phone needs to load your account once. After that it works offline.`}
+                    message={`${SYNC_FAILURE_TEXT[failure]} Once your account has loaded, the app works offline.`}
                     isOffline={failure === 'unreachable'}
                     onRetry={refresh}
                 >

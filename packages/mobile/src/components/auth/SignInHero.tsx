@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, G, Path } from 'react-native-svg';
@@ -9,17 +10,26 @@ import { headerPalette } from '@/styles/palettes';
 import { centeredContent, spacing } from '@/styles/tokens';
 
 const MIN_LARGE_HEADLINE_WINDOW_HEIGHT = 700;
+const INFIELD_HEIGHT = 266;
+const MIN_FIELD_SCALE = 0.4;
 
 function FieldLines() {
+    const [height, setHeight] = useState(0);
+    // The drawing is scaled so that the infield fills the free space, and the foul lines run off the screen.
+    const scale = height / INFIELD_HEIGHT;
     return (
-        <Svg aria-hidden width={1400} height={704} viewBox="-700 -700 1400 704" style={styles.fieldLines}>
-            <G fill="none" stroke={headerPalette.border} strokeWidth={3} opacity={0.6}>
-                <Path d="M-700-700 0 0 700-700" />
-                <Path d="M-101-101 0-202 101-101" />
-                <Path d="M-151-151a159 159 0 0 1 302 0" />
-                <Circle cy={-101} r={17} />
-            </G>
-        </Svg>
+        <View style={styles.field} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+            {scale >= MIN_FIELD_SCALE && (
+                <Svg aria-hidden width={1000 * scale} height={504 * scale} viewBox="-500 -500 1000 504" style={styles.fieldLines}>
+                    <G fill="none" stroke={headerPalette.border} strokeWidth={3} opacity={0.6}>
+                        <Path d="M-500-500 0 0 500-500" />
+                        <Path d="M-101-101 0-202 101-101" />
+                        <Path d="M-151-151a159 159 0 0 1 302 0" />
+                        <Circle cy={-101} r={17} />
+                    </G>
+                </Svg>
+            )}
+        </View>
     );
 }
 
@@ -42,10 +52,8 @@ export function SignInHero() {
     const headlineVariant = useWindowDimensions().height >= MIN_LARGE_HEADLINE_WINDOW_HEIGHT ? 'hero' : 'largeTitle';
     return (
         <ThemeScope scope="header">
-            <View style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
-                <View style={styles.field}>
-                    <FieldLines />
-                </View>
+            <View style={[styles.hero, { paddingTop: insets.top + spacing.md }]}>
+                <FieldLines />
                 <View style={styles.text}>
                     <Wordmark />
                     <AppText role="heading" variant={headlineVariant} style={styles.headline}>
@@ -67,5 +75,5 @@ const styles = StyleSheet.create({
     fieldLines: { position: 'absolute', bottom: 0 },
     text: { ...centeredContent, gap: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
     wordmark: { fontSize: 38, lineHeight: 46 },
-    headline: { marginTop: spacing.md },
+    headline: { marginTop: spacing.md, marginBottom: spacing.xs },
 });

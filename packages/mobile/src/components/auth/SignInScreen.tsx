@@ -20,7 +20,7 @@ import { SignInHero } from './SignInHero';
 const KEYBOARD_CLEARANCE = 160;
 
 export function SignInScreen() {
-    const { colors } = useAppTheme();
+    const { colors, colorScheme } = useAppTheme();
     const insets = useSafeAreaInsets();
     const { SignInAccessory } = useServices();
     const requestedEmail = useAppSelector((state) => selectPreferences(state).requestedSignInEmail);
@@ -34,7 +34,7 @@ export function SignInScreen() {
             bounces={false}
             bottomOffset={KEYBOARD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
-            style={{ backgroundColor: colors.surface }}
+            style={{ backgroundColor: colorScheme === 'dark' ? colors.background : colors.surface }}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
         >
             <SignInHero />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsSnackbarVisible } from '@/hooks/useSnackbar';
-import { radius, shadows, spacing } from '@/styles/tokens';
+import { centeredContent, radius, shadows, spacing } from '@/styles/tokens';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -24,13 +24,16 @@ export function FloatingButton({ position = 'end', ...buttonProps }: FloatingBut
     const bottom = insets.bottom + spacing.lg + (isSnackbarVisible ? SNACKBAR_CLEARANCE : 0);
     return (
         <View style={[styles.container, { bottom }]}>
-            <Button variant="accent" style={[shadows.floating, styles[position]]} {...buttonProps} />
+            <View style={styles.column}>
+                <Button variant="accent" style={[shadows.floating, styles[position]]} {...buttonProps} />
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+    container: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+    column: { ...centeredContent, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
     end: { alignSelf: 'flex-end', minHeight: 56, borderRadius: radius.card },
     center: { alignSelf: 'center', paddingHorizontal: 40, borderRadius: radius.pill },
 });

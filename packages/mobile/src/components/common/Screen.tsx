@@ -32,7 +32,7 @@ export function Screen({ header, footer, floatingButton, isScrollable = true, ch
                 ) : (
                     <View style={[styles.fill, centeredContent]}>{children}</View>
                 )}
-                {Boolean(floatingButton) && <View style={styles.overlay}>{floatingButton}</View>}
+                {floatingButton}
             </View>
             {Boolean(footer) && <StickyFooter>{footer}</StickyFooter>}
         </View>
@@ -41,5 +41,4 @@ export function Screen({ header, footer, floatingButton, isScrollable = true, ch
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    overlay: { ...centeredContent, position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
 });

@@ -1,11 +1,12 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useSnackbarAtTop } from '@/hooks/useSnackbar';
 import { useAppTheme } from '@/styles/theme';
 import { centeredContent, radius, spacing } from '@/styles/tokens';
 
@@ -32,9 +33,11 @@ export function SheetPanel({ isVisible, onDismiss, isFullHeight, hasUnsavedChang
 
     // The library's dynamic sizing measures only the scroll view, so it would leave out the header and the footer.
     const [contentHeight, setContentHeight] = useState(1);
-    const height = isFullHeight ? '100%' : contentHeight;
+    const topInset = useSafeAreaInsets().top + spacing.sm;
+    // The sheet stays shorter than its container, because after a window resize the library ignores a move to position 0.
+    const maxHeight = useWindowDimensions().height - topInset - spacing.lg;
+    const height = isFullHeight ? maxHeight : Math.min(contentHeight, maxHeight);
     const snapPoints = useMemo(() => [height], [height]);
-    const topInset = useSafeAreaInsets().top + spacing.xl;
 
     const requestDismiss = async () => {
         if (!hasUnsavedChanges || (await confirmDiscard())) {
@@ -42,6 +45,7 @@ export function SheetPanel({ isVisible, onDismiss, isFullHeight, hasUnsavedChang
         }
     };
     useAndroidBack(isVisible, requestDismiss);
+    useSnackbarAtTop(isVisible);
 
     useEffect(() => {
         if (!isVisible) {

@@ -1,8 +1,10 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useReducer, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SnackbarContext, SnackbarVisibilityContext, type SnackbarAction } from '@/hooks/useSnackbar';
+import { SnackbarContext, SnackbarPlacementContext, SnackbarVisibilityContext, type SnackbarAction } from '@/hooks/useSnackbar';
 import { centeredContent, radius, spacing } from '@/styles/tokens';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -21,6 +23,11 @@ export function SnackbarProvider({ children }: SnackbarProviderProps) {
     const [dismissedId, setDismissedId] = useState(0);
     const isVisible = content.id > dismissedId;
 
+    const insets = useSafeAreaInsets();
+    const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+    const [topRequestCount, changeTopRequestCount] = useReducer((count: number, delta: number) => count + delta, 0);
+    const isAtTop = isKeyboardVisible || topRequestCount > 0;
+
     const showSnackbar = useCallback((message: string, action?: SnackbarAction) => {
         setContent((previous) => ({ id: previous.id + 1, message, action }));
         // The Snackbar is a live region, which only Android announces.
@@ -31,14 +38,16 @@ export function SnackbarProvider({ children }: SnackbarProviderProps) {
 
     return (
         <SnackbarContext value={showSnackbar}>
-            <SnackbarVisibilityContext value={isVisible}>{children}</SnackbarVisibilityContext>
+            <SnackbarPlacementContext value={changeTopRequestCount}>
+                <SnackbarVisibilityContext value={isVisible}>{children}</SnackbarVisibilityContext>
+            </SnackbarPlacementContext>
             <Snackbar
                 key={content.id}
                 visible={isVisible}
                 action={content.action}
                 duration={content.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
                 onDismiss={() => setDismissedId(content.id)}
-                wrapperStyle={styles.wrapper}
+                wrapperStyle={[styles.wrapper, isAtTop && { top: insets.top }]}
                 style={styles.snackbar}
             >
                 {content.message}
@@ -48,6 +57,6 @@ export function SnackbarProvider({ children }: SnackbarProviderProps) {
 }
 
 const styles = StyleSheet.create({
-    wrapper: { ...centeredContent, bottom: BOTTOM_BAR_CLEARANCE },
-    snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.button },
+    wrapper: { bottom: BOTTOM_BAR_CLEARANCE, paddingHorizontal: spacing.lg },
+    snackbar: { ...centeredContent, marginHorizontal: 0, borderRadius: radius.button },
 });

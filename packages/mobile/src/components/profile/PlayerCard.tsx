@@ -8,6 +8,8 @@ import { describePlayer, listCardFigures } from '@/domain/profile/summaries';
 import { useAppTheme } from '@/styles/theme';
 import { radius } from '@/styles/tokens';
 
+const MAX_HEADLINE_LENGTH = 18;
+
 interface PlayerCardProps {
     profile: ProfileFields;
 }
@@ -15,6 +17,7 @@ interface PlayerCardProps {
 export function PlayerCard({ profile }: PlayerCardProps) {
     const { colors } = useAppTheme();
     const names = [profile.firstName, profile.lastName];
+    const fullName = names.join(' ');
     const initials = names.map(([initial]) => initial).join('');
     return (
         <>
@@ -25,8 +28,8 @@ export function PlayerCard({ profile }: PlayerCardProps) {
                     </AppText>
                 </View>
                 <View style={styles.identity}>
-                    <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
-                        {names.join(' ')}
+                    <AppText variant={fullName.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'} numberOfLines={2}>
+                        {fullName}
                     </AppText>
                     <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                         {describePlayer(profile)}

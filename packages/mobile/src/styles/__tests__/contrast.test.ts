@@ -64,6 +64,6 @@ describe('getMonogramColors', () => {
     });
 
     it('picks a fill for a school without a colour', () => {
-        expect(getMonogramColors('cisco-college-tx', '').fill).toMatch(/^#[0-9A-F]{6}$/);
+        expect(getMonogramColors('cisco-college-tx', '').fill).toMatch(/^#[0-9a-f]{6}$/);
     });
 });

@@ -9,3 +9,6 @@ if (token && email) {
 } else {
     document.getElementById('incomplete-link').hidden = false;
 }
+
+// A second link that opens in this tab differs only in its fragment, which does not load the page again.
+addEventListener('hashchange', () => location.reload());

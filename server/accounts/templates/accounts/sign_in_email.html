@@ -16,7 +16,7 @@
     <tr>
       <td style="padding: 28px; border: 1px solid #E3E8EF; border-top: 0; border-radius: 0 0 16px 16px; background: #FFFFFF;">
         <h1 style="margin: 0 0 8px; font-size: 24px; line-height: 30px;">Sign in to Leadoff</h1>
-        <p style="margin: 0 0 20px; color: #566173;">Tap the button on the phone that has the app.</p>
+        <p style="margin: 0 0 20px; color: #566173;">Tap this on the phone with the app.</p>
         <a href="{{ link }}"
            style="display: block; padding: 14px; border-radius: 14px; background: #0B1F3A; color: #FFFFFF; font-weight: 600; text-align: center; text-decoration: none;">Sign in</a>
         <p style="margin: 28px 0 12px; color: #566173;">Reading this on another device? Enter this code in the app:</p>

@@ -36,3 +36,15 @@ test('the home state is picked from a searchable list', async ({ page }) => {
 
     await expect(page.getByText('Austin, TX')).toBeVisible();
 });
+
+test('a sheet closes when it is dragged down', async ({ page }) => {
+    await signIn(page, { route: '/profile' });
+    await page.getByRole('button', { name: /^Mode/ }).click();
+
+    await page.getByRole('heading', { name: 'Mode' }).hover();
+    await page.mouse.down();
+    await page.mouse.move(195, 840, { steps: 12 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('dialog', { name: 'Mode' })).toBeHidden();
+});

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -31,7 +32,7 @@ export function CheckEmailScreen({ email, onBack }: CheckEmailScreenProps) {
     const codeRequest = useSignInRequest();
     const resendRequest = useSignInRequest();
     const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
-    useAndroidBack(true, onBack);
+    useAndroidBack(useIsFocused(), onBack);
 
     const handleSignIn = handleSubmit(({ code }) => codeRequest.sendRequest(() => dispatch(signInWithCode({ email, code }))));
     const handleResend = async () => {
@@ -52,7 +53,7 @@ export function CheckEmailScreen({ email, onBack }: CheckEmailScreenProps) {
                     icon="email-check-outline"
                     iconTone="success"
                     title={email}
-                    subtitle="Open the link we sent, on this phone. It works once, for 15 minutes."
+                    subtitle="We sent you a link. Open it on this phone within 15 minutes."
                 />
             </ListGroup>
             <SectionHeader title="Reading it on another device?" />

@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from 'react';
+
 import { formatLongDate, type CalendarDate } from '@/domain/dates';
 
 import { PickerField, type PickerFieldAppearance } from './PickerField';
@@ -7,11 +9,13 @@ export interface DateFieldProps extends PickerFieldAppearance {
     value: CalendarDate | null;
     minimumDate?: CalendarDate;
     maximumDate?: CalendarDate;
+    /** Opens the picker on mount. */
+    autoFocus?: boolean;
     /** Receives null when the player clears the field. */
     onChange: (date: CalendarDate | null) => void;
 }
 
-export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldProps }: DateFieldProps) {
+export function DateField({ value, minimumDate, maximumDate, autoFocus, onChange, ...fieldProps }: DateFieldProps) {
     const { openDatePicker, datePickerSheet } = useDatePicker({
         title: fieldProps.label,
         value,
@@ -19,6 +23,14 @@ export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldP
         maximumDate,
         onChange,
     });
+    const openOnMount = useEffectEvent(openDatePicker);
+
+    useEffect(() => {
+        if (autoFocus) {
+            openOnMount();
+        }
+    }, [autoFocus]);
+
     return (
         <>
             <PickerField

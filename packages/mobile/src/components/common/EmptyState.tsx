@@ -42,6 +42,6 @@ export function EmptyState({ title, message, icon, iconTone, action, children }:
 const styles = StyleSheet.create({
     container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
     title: { marginTop: spacing.sm },
-    message: { maxWidth: 320 },
+    message: { width: '100%', maxWidth: 320 },
     action: { marginTop: spacing.md },
 });

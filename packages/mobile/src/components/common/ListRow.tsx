@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
     contentBeforeActions: { paddingRight: spacing.sm },
     text: { flex: 1, gap: 1 },
     titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-    title: { flexShrink: 1 },
+    title: { maxWidth: '100%' },
     actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: sizes.cardPadding },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useConfirm } from '@/hooks/useConfirm';
-import { useSnackbarAtTop } from '@/hooks/useSnackbar';
+import { useOpenSheetRegistration } from '@/hooks/useOpenSheetRegistration';
 import { useAppTheme } from '@/styles/theme';
 import { centeredContent, radius, spacing } from '@/styles/tokens';
 
@@ -45,7 +45,7 @@ export function SheetPanel({ isVisible, onDismiss, isFullHeight, hasUnsavedChang
         }
     };
     useAndroidBack(isVisible, requestDismiss);
-    useSnackbarAtTop(isVisible);
+    useOpenSheetRegistration(isVisible);
 
     useEffect(() => {
         if (!isVisible) {

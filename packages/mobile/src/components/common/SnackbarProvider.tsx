@@ -1,10 +1,10 @@
-import { useCallback, useReducer, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SnackbarContext, SnackbarPlacementContext, SnackbarVisibilityContext, type SnackbarAction } from '@/hooks/useSnackbar';
+import { SnackbarContext, SnackbarVisibilityContext, type SnackbarAction } from '@/hooks/useSnackbar';
 import { centeredContent, radius, spacing } from '@/styles/tokens';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -14,10 +14,11 @@ const ACTION_DURATION_MS = 7000;
 const BOTTOM_BAR_CLEARANCE = 72;
 
 interface SnackbarProviderProps {
+    isSheetOpen: boolean;
     children: ReactNode;
 }
 
-export function SnackbarProvider({ children }: SnackbarProviderProps) {
+export function SnackbarProvider({ isSheetOpen, children }: SnackbarProviderProps) {
     const [content, setContent] = useState<{ id: number; message: string; action?: SnackbarAction }>({ id: 0, message: '' });
     // Dismissal is by id, so that it does not hide a message that the previous message's action shows.
     const [dismissedId, setDismissedId] = useState(0);
@@ -25,8 +26,8 @@ export function SnackbarProvider({ children }: SnackbarProviderProps) {
 
     const insets = useSafeAreaInsets();
     const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-    const [topRequestCount, changeTopRequestCount] = useReducer((count: number, delta: number) => count + delta, 0);
-    const isAtTop = isKeyboardVisible || topRequestCount > 0;
+    // At the bottom, the snackbar would be behind the keyboard or on top of a sheet's buttons.
+    const isAtTop = isKeyboardVisible || isSheetOpen;
 
     const showSnackbar = useCallback((message: string, action?: SnackbarAction) => {
         setContent((previous) => ({ id: previous.id + 1, message, action }));
@@ -38,9 +39,7 @@ export function SnackbarProvider({ children }: SnackbarProviderProps) {
 
     return (
         <SnackbarContext value={showSnackbar}>
-            <SnackbarPlacementContext value={changeTopRequestCount}>
-                <SnackbarVisibilityContext value={isVisible}>{children}</SnackbarVisibilityContext>
-            </SnackbarPlacementContext>
+            <SnackbarVisibilityContext value={isVisible}>{children}</SnackbarVisibilityContext>
             <Snackbar
                 key={content.id}
                 visible={isVisible}

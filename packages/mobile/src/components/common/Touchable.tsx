@@ -18,6 +18,8 @@ export function Touchable({ onPress, isDisabled, style, children, ...pressablePr
     return (
         <TouchableRipple
             role="button"
+            // Draws the Android ripple in the foreground, where the border radius clips it.
+            borderless
             disabled={isDisabled}
             rippleColor={colors.pressed}
             underlayColor={colors.pressed}

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useReducer, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider, Portal } from 'react-native-paper';
 
+import { OpenSheetContext } from '@/hooks/useOpenSheetRegistration';
 import { themes, type ColorScheme } from '@/styles/theme';
 
 import { ConfirmProvider } from './ConfirmProvider';
@@ -17,13 +18,26 @@ interface UiProvidersProps {
 /** The nesting sets the stacking order: screens, then sheets (in Portal.Host), the dialog and the snackbar. */
 export function UiProviders({ colorScheme, children }: UiProvidersProps) {
     const theme = themes[colorScheme].content;
+    const [openSheetCount, changeOpenSheetCount] = useReducer((count: number, delta: number) => count + delta, 0);
+    const isSheetOpen = openSheetCount > 0;
     return (
-        <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+        <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.colors.background }]}>
             <KeyboardProvider>
                 <PaperProvider theme={theme}>
-                    <SnackbarProvider>
+                    <SnackbarProvider isSheetOpen={isSheetOpen}>
                         <ConfirmProvider>
-                            <Portal.Host>{children}</Portal.Host>
+                            <OpenSheetContext value={changeOpenSheetCount}>
+                                <Portal.Host>
+                                    {/* Android has no accessibilityViewIsModal, so TalkBack would reach the screen under a sheet. */}
+                                    <View
+                                        importantForAccessibility={isSheetOpen ? 'no-hide-descendants' : 'auto'}
+                                        collapsable={false}
+                                        style={styles.fill}
+                                    >
+                                        {children}
+                                    </View>
+                                </Portal.Host>
+                            </OpenSheetContext>
                         </ConfirmProvider>
                     </SnackbarProvider>
                 </PaperProvider>
@@ -33,5 +47,5 @@ export function UiProviders({ colorScheme, children }: UiProvidersProps) {
 }
 
 const styles = StyleSheet.create({
-    root: { flex: 1 },
+    fill: { flex: 1 },
 });

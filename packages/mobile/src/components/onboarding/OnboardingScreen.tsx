@@ -21,9 +21,9 @@ import { OnboardingHeader } from './OnboardingHeader';
 type Step = 'mode' | 'identity' | 'portal';
 
 const STEP_HEADERS: Record<Step, { stepIndex: number; title: string; message: string }> = {
-    mode: { stepIndex: 0, title: 'Welcome to Leadoff', message: 'Where do you play now? You can change this later.' },
-    identity: { stepIndex: 1, title: 'About you', message: 'This is how you’ll sign your messages to coaches.' },
-    portal: { stepIndex: 2, title: 'Your transfer', message: 'Add what you know, and we’ll count down the days.' },
+    mode: { stepIndex: 0, title: 'Welcome to Leadoff', message: 'Where are you in your recruiting?' },
+    identity: { stepIndex: 1, title: 'About you', message: 'Coaches see this in your messages.' },
+    portal: { stepIndex: 2, title: 'Your transfer', message: 'Add your dates to get a countdown.' },
 };
 
 export function OnboardingScreen() {

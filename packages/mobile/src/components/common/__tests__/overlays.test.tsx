@@ -53,6 +53,17 @@ describe('Sheet', () => {
         expect(screen.queryByText('Filters')).toBeNull();
     });
 
+    it('hides the screen under it from screen readers', async () => {
+        await renderWithProviders(
+            <>
+                <RemoveButton />
+                <FilterSheet />
+            </>
+        );
+
+        expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull();
+    });
+
     it('closes only the upper of two sheets on Android Back', async () => {
         const { user, pressAndroidBack } = await renderWithProviders(<FilterSheet />);
         await user.press(screen.getByRole('button', { name: 'State: Choose' }));

@@ -114,6 +114,12 @@ describe('a section editor', () => {
         expect(selectProfile(store.getState())?.portalEntryDate).toBeNull();
     });
 
+    it('opens the picker of the date that the link names', async () => {
+        await renderApp({ route: '/profile/portal?field=portalEntryDate' });
+
+        expect(await screen.findByRole('heading', { name: 'Portal entry date' })).toBeOnTheScreen();
+    });
+
     it('writes nothing when nothing changed', async () => {
         const { pressSave, getProfile } = await openEditor('Athletic');
 

@@ -28,7 +28,7 @@ export function PortalFields({ form, focusedField }: PortalFieldsProps) {
             <FormTextField {...bindField('currentCollege')} {...inputPresets.name} />
             <FormChipGroup {...bindField('eligibilityYears')} options={ELIGIBILITY_OPTIONS} isClearable />
             <SectionHeader title="Your timeline" />
-            <FormDateField {...bindField('portalEntryDate')} helperText="The day your name went in, or will." />
+            <FormDateField {...bindField('portalEntryDate')} helperText="The day you entered the portal, or plan to." />
             <FormDateField {...bindField('portalWindowClose')} helperText="The last day to enter. Your compliance office has it." />
             <FormDateField {...bindField('commitmentDeadline')} helperText="The day you need to decide by." />
             {warning && <Notice tone="warning" message={warning} />}

@@ -9,11 +9,13 @@ import type { Profile } from '@/domain/records';
 import { joinFacts } from '@/domain/text';
 import { getMonogramColors } from '@/styles/monogramColors';
 import { useAppTheme } from '@/styles/theme';
-import { radius, spacing } from '@/styles/tokens';
+import { radius } from '@/styles/tokens';
 
-const BASE_PATH = 'M110 190 180 120 110 50 40 120Z';
-const FIELD_LINES = 'M110 190 250 50M110 190 15 95A100 100 0 0 1 205 95';
-const BASES = 'M180 112l8 8-8 8-8-8ZM110 42l8 8-8 8-8-8ZM40 112l8 8-8 8-8-8Z';
+// The field is drawn around home plate at (130, 200).
+const OUTFIELD_PATH = 'M130 200 10 80A170 170 0 0 1 250 80Z';
+const INFIELD_PATH = 'M130 200 62 132A78 78 0 0 1 198 132Z';
+const BASE_PATH = 'M130 200 158 172 130 144 102 172Z';
+const BASES_PATH = 'M158 166l6 6-6 6-6-6ZM130 138l6 6-6 6-6-6ZM102 166l6 6-6 6-6-6Z';
 
 interface CommitmentCardProps {
     school: PipelineSchool;
@@ -32,11 +34,12 @@ export function CommitmentCard({ school: { programId, name, program }, profile }
             aria-label={`Committed to ${name}`}
             style={[styles.card, { backgroundColor: fill, borderColor: colors.pressed }]}
         >
-            <Svg aria-hidden width={200} height={200} viewBox="0 0 210 210" strokeLinejoin="round" style={styles.field}>
-                <Path d={FIELD_LINES} stroke={foreground} strokeOpacity={0.16} strokeWidth={2} fill="none" />
-                <Path d={BASE_PATH} stroke={foreground} strokeOpacity={0.2} strokeWidth={4} fill={foreground} fillOpacity={0.06} />
-                <Path d={BASES} fill={foreground} fillOpacity={0.24} />
-                <Circle cx={110} cy={190} r={9} fill={colors.accent} stroke={foreground} strokeWidth={2.5} />
+            <Svg aria-hidden width={186} height={222} strokeLinejoin="round" style={styles.field}>
+                <Path d={OUTFIELD_PATH} fill={colors.header} fillOpacity={0.16} />
+                <Path d={INFIELD_PATH} fill={colors.header} fillOpacity={0.16} />
+                <Path d={BASE_PATH} stroke={colors.accent} strokeWidth={4} fill={colors.accent} fillOpacity={0.2} />
+                <Path d={BASES_PATH} fill={foreground} />
+                <Circle cx={130} cy={200} r={8} fill={colors.accent} stroke={foreground} strokeWidth={2.5} />
             </Svg>
             <AppText variant="hero" style={textStyle}>
                 Committed.
@@ -60,6 +63,6 @@ export function CommitmentCard({ school: { programId, name, program }, profile }
 
 const styles = StyleSheet.create({
     card: { padding: 20, borderWidth: 1, borderRadius: radius.sheet, overflow: 'hidden' },
-    field: { position: 'absolute', right: -spacing.xl, bottom: 0 },
-    player: { marginTop: spacing.xxl, marginRight: 72 },
+    field: { position: 'absolute', right: 0, bottom: 0 },
+    player: { marginTop: 48, marginRight: 80 },
 });

@@ -22,7 +22,9 @@ export function PipelineFigures({ schools }: PipelineFiguresProps) {
         <>
             <Row gap="xs">
                 <Figure label="Schools" value={schools.length} />
-                <Figure label="In conversation" value={countSchools('inConversation')} />
+                <Row style={styles.wideFigure}>
+                    <Figure label="In conversation" value={countSchools('inConversation')} />
+                </Row>
                 <Figure label="Offers" color="accent" value={schools.reduce((total, school) => total + school.offerCount, 0)} />
             </Row>
             <View
@@ -40,6 +42,7 @@ export function PipelineFigures({ schools }: PipelineFiguresProps) {
 }
 
 const styles = StyleSheet.create({
+    wideFigure: { flex: 1, minWidth: 120 },
     bar: { height: 8, flexDirection: 'row', gap: 2, borderRadius: radius.pill, overflow: 'hidden' },
     segment: { minWidth: 6 },
 });

@@ -10,7 +10,6 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { CONTACT_ICONS } from '@/components/program/contactIcons';
 import { describeLastContact, describeOfferDeadline } from '@/domain/pipeline/schoolText';
 import type { PipelineSchool } from '@/domain/pipeline/schools';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -19,6 +18,7 @@ import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
 import { sizes, spacing } from '@/styles/tokens';
 
 import { PipelineMonogram } from './PipelineMonogram';
+import { SchoolFacts } from './SchoolFacts';
 
 interface SchoolCardProps {
     programId: string;
@@ -35,25 +35,22 @@ export const SchoolCard = memo(function SchoolCard({ programId, onOpenMenu }: Sc
     if (!school) {
         return null;
     }
-    const { name, program, latestLog, hasCoachChange } = school;
-    const lastContact = describeLastContact(school, today);
+    const { name, program, hasCoachChange } = school;
     const offerDeadline = describeOfferDeadline(school, today);
+    const labelParts = [
+        name,
+        program?.division,
+        describeLastContact(school, today),
+        offerDeadline,
+        hasCoachChange && 'Coach change',
+    ];
 
     return (
         <Card hasPadding={false}>
             <ListRow
-                aria-label={[name, program?.division, lastContact, offerDeadline, hasCoachChange && 'Coach change']
-                    .filter(Boolean)
-                    .join(', ')}
+                aria-label={labelParts.filter(Boolean).join(', ')}
                 title={name}
-                subtitle={
-                    <>
-                        {program && `${program.division} · `}
-                        {latestLog && <Icon name={CONTACT_ICONS[latestLog.type]} size={13} color="muted" />}
-                        {latestLog && ' '}
-                        {lastContact}
-                    </>
-                }
+                subtitle={<SchoolFacts school={school} today={today} />}
                 leading={<PipelineMonogram school={school} />}
                 onPress={() => router.push(`/program/${programId}`)}
                 onLongPress={() => onOpenMenu(school)}

@@ -29,7 +29,11 @@ function getSecondaryAction({ item, onSnooze, onLogReply }: UpNextRowProps) {
         case 'followUp':
             return { icon: 'alarm-snooze', label: `Snooze ${school.name}`, onPress: () => onSnooze(school) } as const;
         case 'reply':
-            return { icon: 'check', label: `Log your reply to ${school.name}`, onPress: () => onLogReply(item.log) } as const;
+            return {
+                icon: 'check-circle-outline',
+                label: `Log your reply to ${school.name}`,
+                onPress: () => onLogReply(item.log),
+            } as const;
         default:
             return null;
     }

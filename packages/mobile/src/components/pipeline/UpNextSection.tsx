@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { ListGroup } from '@/components/common/ListGroup';
 import { SectionHeader } from '@/components/common/SectionHeader';
@@ -10,21 +11,23 @@ import { selectUpNextItems } from '@/state/pipeline/pipelineSelectors';
 import { UpNextRow } from './UpNextRow';
 import { useUpNextActions } from './useUpNextActions';
 
-const PREVIEW_ITEM_COUNT = 3;
+/** In a shorter window, a third item would push every school off the first screen. */
+const MIN_HEIGHT_FOR_THREE_ITEMS = 700;
 
 export function UpNextSection() {
     const router = useRouter();
     const items = useAppSelector(selectUpNextItems);
     const { actions, sheets } = useUpNextActions();
+    const previewCount = useWindowDimensions().height < MIN_HEIGHT_FOR_THREE_ITEMS ? 2 : 3;
     const seeAllLink = <TextLink label={`See all ${items.length}`} onPress={() => router.push('/up-next')} />;
 
     return (
         <>
             {items.length > 0 && (
                 <>
-                    <SectionHeader title="Up next" action={items.length > PREVIEW_ITEM_COUNT && seeAllLink} />
+                    <SectionHeader title="Up next" action={items.length > previewCount && seeAllLink} />
                     <ListGroup>
-                        {items.slice(0, PREVIEW_ITEM_COUNT).map((item) => (
+                        {items.slice(0, previewCount).map((item) => (
                             <UpNextRow key={getUpNextKey(item)} item={item} {...actions} />
                         ))}
                     </ListGroup>

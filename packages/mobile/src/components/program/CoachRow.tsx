@@ -2,9 +2,7 @@ import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { isNewCoach, type Coach } from '@/domain/coaches';
-import { useAppSelector } from '@/hooks/useAppStore';
-import { selectToday } from '@/state/device/deviceSelectors';
+import type { Coach } from '@/domain/coaches';
 
 import type { CoachContactAction } from './useCoachContactActions';
 
@@ -12,31 +10,24 @@ const MAX_BUTTON_COUNT = 2;
 
 interface CoachRowProps {
     coach: Coach;
+    isNew: boolean;
     actions: readonly CoachContactAction[];
     onPress: () => void;
 }
 
-function CoachBadge({ coach }: Pick<CoachRowProps, 'coach'>) {
-    const today = useAppSelector(selectToday);
-    if (coach.source === 'custom') {
-        return <Badge label="Yours" />;
-    }
-    return isNewCoach(coach, today) && <Badge label="New" tone="warning" />;
-}
-
-export function CoachRow({ coach, actions, onPress }: CoachRowProps) {
+export function CoachRow({ coach, isNew, actions, onPress }: CoachRowProps) {
     const address = coach.email || coach.phone || coach.social;
 
     return (
         <ListRow
             title={coach.name}
-            titleBadge={<CoachBadge coach={coach} />}
+            titleBadge={coach.source === 'custom' ? <Badge label="Yours" /> : isNew && <Badge label="New" tone="warning" />}
             subtitle={coach.title}
             accessibilityHint="Shows every way to reach this coach"
             onPress={onPress}
             actions={actions.slice(0, MAX_BUTTON_COUNT).map((action) => (
                 <IconButton
-                    key={action.type}
+                    key={action.label}
                     variant="tonal"
                     icon={action.icon}
                     label={action.standaloneLabel}

@@ -27,7 +27,7 @@ export function NotesSection({ school }: NotesSectionProps) {
             <TextField
                 multiline
                 label="Your notes"
-                placeholder="What you like, what to ask. Saved as you type."
+                placeholder="Saved as you type"
                 value={notes}
                 error={notesSchema.safeParse(notes).error?.issues[0]?.message}
                 onChangeText={setNotes}

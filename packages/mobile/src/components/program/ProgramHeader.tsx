@@ -35,8 +35,10 @@ export function ProgramHeader({ program, school, onLogContact }: ProgramHeaderPr
                 </View>
             </Row>
             <PipelineStatus program={program} school={school} />
-            <Row>
-                <Tile icon="phone-log-outline" label="Log contact" isSelected={school !== undefined} onPress={onLogContact} />
+            <Row style={styles.tiles}>
+                <Row style={styles.wideTile}>
+                    <Tile icon="phone-log-outline" label="Log contact" isSelected={school !== undefined} onPress={onLogContact} />
+                </Row>
                 <Tile
                     icon="email-edit-outline"
                     label="Write"
@@ -53,4 +55,6 @@ export function ProgramHeader({ program, school, onLogContact }: ProgramHeaderPr
 const styles = StyleSheet.create({
     header: { gap: spacing.sm },
     name: { flex: 1 },
+    tiles: { gap: 6 },
+    wideTile: { flex: 1, minWidth: 78, alignSelf: 'stretch' },
 });

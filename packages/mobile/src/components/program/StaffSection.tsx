@@ -3,11 +3,12 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { TextLink } from '@/components/common/TextLink';
-import type { Coach } from '@/domain/coaches';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { isNewCoach, type Coach } from '@/domain/coaches';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useCoaches } from '@/hooks/useCoaches';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
+import { selectToday } from '@/state/device/deviceSelectors';
 import { deleteRecord } from '@/state/records/recordThunks';
 
 import { CoachChangeNotice } from './CoachChangeNotice';
@@ -15,6 +16,7 @@ import { CoachEditorSheet } from './CoachEditorSheet';
 import { CoachRow } from './CoachRow';
 import type { LogContactRequest } from './LogContactSheet';
 import { useCoachContactActions } from './useCoachContactActions';
+import { useRecentAlerts } from './useRecentAlerts';
 
 interface StaffSectionProps {
     programId: string;
@@ -26,7 +28,9 @@ interface StaffSectionProps {
 export function StaffSection({ programId, hasDetail, onLogContact }: StaffSectionProps) {
     const dispatch = useAppDispatch();
     const showUndo = useUndoSnackbar();
+    const today = useAppSelector(selectToday);
     const coaches = useCoaches(programId);
+    const { recentAlerts } = useRecentAlerts(programId);
     const listContactActions = useCoachContactActions(programId, onLogContact);
     const menu = useSheetState<Coach>();
     const editor = useSheetState<Coach | null>();
@@ -52,6 +56,7 @@ export function StaffSection({ programId, hasDetail, onLogContact }: StaffSectio
                     <CoachRow
                         key={coach.id}
                         coach={coach}
+                        isNew={isNewCoach(coach, today) || recentAlerts.some((alert) => alert.newStaffId === coach.id)}
                         actions={listContactActions(coach)}
                         onPress={() => menu.openSheet(coach)}
                     />

@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 
 import type { SheetAction } from '@/components/common/ActionSheet';
 import { buildSocialUrl, type Coach } from '@/domain/coaches';
-import type { ContactType } from '@/domain/pipeline/contactLogs';
 import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 import { useServices } from '@/hooks/useServices';
 
@@ -11,7 +10,6 @@ import type { LogContactRequest } from './LogContactSheet';
 import { usePhoneContact } from './usePhoneContact';
 
 export interface CoachContactAction extends SheetAction {
-    type: ContactType;
     /** Names the coach too, for a button outside the coach's menu. */
     standaloneLabel: string;
 }
@@ -23,39 +21,45 @@ export function useCoachContactActions(programId: string, onLogContact: (request
     const openWebPage = useOpenWebPage();
     const startPhoneContact = usePhoneContact(onLogContact);
 
-    // The social app has the player's login, so the in-app browser is only the fallback.
-    const openSocialProfile = async (url: string) => (await links.openUrl(url)) || openWebPage(url);
+    const createEmailAction = (coach: Coach): CoachContactAction => ({
+        icon: CONTACT_ICONS.email,
+        label: 'Write an email',
+        standaloneLabel: `Write to ${coach.name}`,
+        description: coach.email || 'No address listed',
+        onPress: () => router.push({ pathname: '/compose', params: { programId, coachId: coach.id } }),
+    });
+
+    const createPhoneAction = (coach: Coach, type: 'phone' | 'text', label: string): CoachContactAction => ({
+        icon: CONTACT_ICONS[type],
+        label,
+        standaloneLabel: `${label} ${coach.name}`,
+        description: coach.phone,
+        onPress: () => startPhoneContact(type, coach),
+    });
+
+    const createSocialActions = (coach: Coach, url: string): CoachContactAction[] => [
+        {
+            icon: CONTACT_ICONS.dm,
+            label: 'Open social profile',
+            standaloneLabel: `Open ${coach.name}’s social profile`,
+            description: coach.social,
+            // The social app has the player's login, so the in-app browser is only the fallback.
+            onPress: async () => (await links.openUrl(url)) || openWebPage(url),
+        },
+        {
+            icon: 'send-outline',
+            label: 'Write a DM',
+            standaloneLabel: `Write a DM to ${coach.name}`,
+            onPress: () => router.push({ pathname: '/compose', params: { programId, coachId: coach.id, channel: 'dm' } }),
+        },
+    ];
 
     return (coach: Coach): CoachContactAction[] => {
         const socialUrl = buildSocialUrl(coach.social);
-        const actions: Omit<CoachContactAction, 'icon'>[] = [
-            {
-                type: 'email',
-                label: 'Write',
-                standaloneLabel: `Write to ${coach.name}`,
-                description: coach.email || 'No email address listed',
-                onPress: () => router.push({ pathname: '/compose', params: { programId, coachId: coach.id } }),
-            },
+        return [
+            createEmailAction(coach),
+            ...(coach.phone ? [createPhoneAction(coach, 'phone', 'Call'), createPhoneAction(coach, 'text', 'Text')] : []),
+            ...(socialUrl ? createSocialActions(coach, socialUrl) : []),
         ];
-        if (coach.phone) {
-            const createPhoneAction = (type: 'phone' | 'text', label: string) => ({
-                type,
-                label,
-                standaloneLabel: `${label} ${coach.name}`,
-                description: coach.phone,
-                onPress: () => startPhoneContact(type, coach),
-            });
-            actions.push(createPhoneAction('phone', 'Call'), createPhoneAction('text', 'Text'));
-        }
-        if (socialUrl) {
-            actions.push({
-                type: 'dm',
-                label: 'Open social profile',
-                standaloneLabel: `Open ${coach.name}’s social profile`,
-                description: coach.social,
-                onPress: () => openSocialProfile(socialUrl),
-            });
-        }
-        return actions.map((action) => ({ ...action, icon: CONTACT_ICONS[action.type] }));
     };
 }

@@ -7,12 +7,13 @@ import type { PipelineSchool } from './schools';
 /** A date this recent is unambiguous without its year, which would not fit on a card. */
 const MAX_DAYS_WITHOUT_YEAR = 300;
 
+export function formatLastContactDate(date: CalendarDate, today: CalendarDate): string {
+    const pattern = countDaysBetween(date, today) > MAX_DAYS_WITHOUT_YEAR ? 'MMM yyyy' : 'MMM d';
+    return date === today ? 'today' : formatCalendarDate(date, pattern);
+}
+
 export function describeLastContact({ latestLog }: PipelineSchool, today: CalendarDate): string {
-    if (!latestLog) {
-        return 'No contact yet';
-    }
-    const pattern = countDaysBetween(latestLog.date, today) > MAX_DAYS_WITHOUT_YEAR ? 'MMM yyyy' : 'MMM d';
-    return `Last contact ${latestLog.date === today ? 'today' : formatCalendarDate(latestLog.date, pattern)}`;
+    return latestLog ? `Last contact ${formatLastContactDate(latestLog.date, today)}` : 'No contact yet';
 }
 
 /** Returns null unless an open offer is due soon. */

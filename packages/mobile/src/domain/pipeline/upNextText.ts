@@ -41,7 +41,7 @@ export function describeUpNextItem(item: UpNextItem, today: CalendarDate): UpNex
         case 'followUp':
             return { title: `Follow up with ${school.name}`, detail: describeFollowUp(item, today) };
         case 'coachChange':
-            return { title: `Review ${school.name} staff`, detail: 'The coaching staff changed' };
+            return { title: `Review ${school.name} staff`, detail: 'The staff has changed' };
         case 'event':
             return {
                 title: `${school.name} ${item.event.kind} starts ${formatUpcomingDay(date, today)}`,

@@ -34,6 +34,15 @@ describe('reaching a coach', () => {
         expect(getSearchParams()).toMatchObject({ programId: ANGELO_STATE, coachId: customCoach.id });
     });
 
+    it('opens Compose for a DM', async () => {
+        const { user, getSearchParams } = await renderApp({ route });
+
+        await user.press(screen.getByText('Sam Sample'));
+        await user.press(getButton('Write a DM'));
+
+        expect(getSearchParams()).toMatchObject({ programId: ANGELO_STATE, channel: 'dm' });
+    });
+
     it('starts a call', async () => {
         const { user, services } = await renderApp({ route });
 
@@ -152,6 +161,21 @@ describe('coach changes', () => {
         const staff = [buildStaffMember({ startedAt: '2027-01-04' })];
 
         await renderApp({ route, beforeLaunch: ({ api }) => (api.database.programs = [buildProgram({ staff })]) });
+
+        expect(screen.getByText('New')).toBeOnTheScreen();
+    });
+
+    it('marks the coach that an alert introduces as new, without a start date', async () => {
+        const coach = buildStaffMember({ startedAt: null });
+
+        await renderApp({
+            route,
+            records,
+            beforeLaunch: ({ api }) => {
+                api.database.programs = [buildProgram({ staff: [coach] })];
+                api.database.alerts.push(buildAlert({ newStaffId: coach.id }));
+            },
+        });
 
         expect(screen.getByText('New')).toBeOnTheScreen();
     });

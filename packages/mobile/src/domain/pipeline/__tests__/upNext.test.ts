@@ -90,7 +90,7 @@ describe('Up next', () => {
 
     it('lists a coach change', () => {
         expect(describeItems({ unreadAlerts: [{ programId: PROGRAM_ID }] })).toEqual([
-            { title: 'Review Angelo State staff', detail: 'The coaching staff changed' },
+            { title: 'Review Angelo State staff', detail: 'The staff has changed' },
         ]);
     });
 

@@ -4,8 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { findLinks } from '@/domain/outreach/links';
 import { findPlaceholders } from '@/domain/outreach/placeholders';
 import { containsRange, splitByRanges } from '@/domain/outreach/textRanges';
-import { useServices } from '@/hooks/useServices';
-import { useSnackbar } from '@/hooks/useSnackbar';
+import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 import { useAppTheme } from '@/styles/theme';
 import { fontFamilies, type TextVariant } from '@/styles/tokens';
 
@@ -19,14 +18,9 @@ interface MessageTextProps {
 /** Shows `text` with its placeholders highlighted and its links tappable. */
 export function MessageText({ text, onPlaceholderPress, ...textProps }: MessageTextProps) {
     const { colors } = useAppTheme();
-    const services = useServices();
-    const showSnackbar = useSnackbar();
+    const openWebPage = useOpenWebPage();
     const placeholders = findPlaceholders(text);
     const links = findLinks(text).filter((link) => !placeholders.some((placeholder) => containsRange(link, placeholder)));
-
-    const handleLinkPress = async (url: string) => {
-        if (!(await services.links.openWebPage(url))) showSnackbar('That link could not be opened.');
-    };
 
     return (
         <AppText {...textProps}>
@@ -36,7 +30,7 @@ export function MessageText({ text, onPlaceholderPress, ...textProps }: MessageT
                     <Text
                         key={start}
                         role="link"
-                        onPress={() => handleLinkPress(range.url)}
+                        onPress={() => openWebPage(range.url)}
                         style={[styles.link, { color: colors.link }]}
                     >
                         {segmentText}

@@ -77,7 +77,7 @@ const MERGE_FIELDS = {
 
     currentCollege: { label: 'Current college', group: 'Transfer portal', profileField: 'currentCollege' },
     eligibilityYears: { label: 'Years of eligibility', group: 'Transfer portal', profileField: 'eligibilityYears' },
-    eligibilityLeft: { label: 'Eligibility left', group: 'Transfer portal', profileField: 'eligibilityYears' },
+    eligibilityLeft: { label: 'Years remaining', group: 'Transfer portal', profileField: 'eligibilityYears' },
     portalEntryDate: { label: 'Portal entry date', group: 'Transfer portal', profileField: 'portalEntryDate' },
     portalWindowClose: { label: 'Window close date', group: 'Transfer portal', profileField: 'portalWindowClose' },
     commitmentDeadline: { label: 'Commitment deadline', group: 'Transfer portal', profileField: 'commitmentDeadline' },

@@ -16,11 +16,15 @@ const TOKENS_BY_PLACEHOLDER = new Map(
 
 /** Finds bracketed text with a letter in it, and leftover template syntax, outside URLs. */
 export function findPlaceholders(text: string): Placeholder[] {
-    const links = findLinks(text);
-    return findRanges(text, BRACKETED_TEXT_PATTERN)
+    const candidates = findRanges(text, BRACKETED_TEXT_PATTERN)
         .map((range) => ({ ...range, text: text.slice(range.start, range.end) }))
-        .filter((candidate) => LETTER_OR_DOUBLE_BRACKET_PATTERN.test(candidate.text))
-        .filter((candidate) => isFieldPlaceholder(candidate.text) || !links.some((link) => containsRange(link, candidate)));
+        .filter((candidate) => LETTER_OR_DOUBLE_BRACKET_PATTERN.test(candidate.text));
+    if (candidates.length === 0) return [];
+
+    const links = findLinks(text);
+    return candidates.filter(
+        (candidate) => isFieldPlaceholder(candidate.text) || !links.some((link) => containsRange(link, candidate))
+    );
 }
 
 /** An empty field that a template put inside a URL would make a dead link, so it counts there too. */

@@ -39,7 +39,8 @@ function removeDoubledPeriod(text: string, followingText: string): string {
 }
 
 function joinAroundDroppedFragment(left: string, right: string): string {
-    const before = left.replace(/[ \t]+$/, '');
+    // The lookbehind keeps the search linear on a long run of spaces.
+    const before = left.replace(/(?<![ \t])[ \t]+$/, '');
     const after = right.replace(/^[ \t]+/, '');
     const isAtLineStart = before === '' || before.endsWith('\n');
     const isAtLineEnd = after === '' || after.startsWith('\n');

@@ -1,4 +1,4 @@
-import { formatRelativeDay, toCalendarDate, type CalendarDate } from '@/domain/dates';
+import { formatShortDate, toCalendarDate, type CalendarDate } from '@/domain/dates';
 import type { Profile, Template } from '@/domain/records';
 import { joinFacts } from '@/domain/text';
 
@@ -43,5 +43,5 @@ export function findTemplate(templateId: string | null | undefined, ownTemplates
 
 export function describeTemplate(template: MessageTemplate, today: CalendarDate): string {
     if (isBuiltInTemplate(template)) return template.description;
-    return joinFacts([CHANNEL_LABELS[template.channel], `edited ${formatRelativeDay(toCalendarDate(template.updatedAt), today)}`]);
+    return joinFacts([CHANNEL_LABELS[template.channel], `edited ${formatShortDate(toCalendarDate(template.updatedAt), today)}`]);
 }

@@ -9,7 +9,7 @@ import { BatchStep } from './BatchStep';
 import { BatchSummary } from './BatchSummary';
 
 interface BatchScreenProps {
-    /** The schools to preselect for a new batch. When empty, an unfinished batch resumes. */
+    /** The schools of a new batch. When empty, an unfinished batch resumes. */
     programIds: readonly string[];
     /** The template to preselect. */
     templateId?: string;
@@ -21,7 +21,7 @@ export function BatchScreen({ programIds, templateId }: BatchScreenProps) {
     const [isStarted, setIsStarted] = useState(item !== null && programIds.length === 0);
 
     if (!isStarted || !batch)
-        return <BatchSetup initialProgramIds={programIds} initialTemplateId={templateId} onStarted={() => setIsStarted(true)} />;
+        return <BatchSetup programIds={programIds} initialTemplateId={templateId} onStarted={() => setIsStarted(true)} />;
     // The key gives each school its own composer, so that no text carries over to the next.
     return item ? <BatchStep key={item.programId} batch={batch} item={item} /> : <BatchSummary batch={batch} />;
 }

@@ -1,15 +1,15 @@
-import { useRouter } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
 import { ListGroup } from '@/components/common/ListGroup';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { TextLink } from '@/components/common/TextLink';
+import { GroupedList } from '@/components/pipeline/GroupedList';
 import { formatBatchProgress } from '@/domain/outreach/batch';
 import { findTemplate, getIntroductionTemplate } from '@/domain/outreach/templateCatalog';
 import { formatCount } from '@/domain/text';
@@ -21,44 +21,30 @@ import { selectProfile, selectTemplates } from '@/state/records/recordSelectors'
 
 import { TemplatePickerSheet } from '../TemplatePickerSheet';
 import { TemplateRow } from '../templates/TemplateRow';
-import { BatchSchoolList } from './BatchSchoolList';
+import { BatchRecipientRow } from './BatchRecipientRow';
 
 interface BatchSetupProps {
-    initialProgramIds: readonly string[];
+    programIds: readonly string[];
     initialTemplateId?: string;
     onStarted: () => void;
 }
 
-export function BatchSetup({ initialProgramIds, initialTemplateId, onStarted }: BatchSetupProps) {
-    const router = useRouter();
+export function BatchSetup({ programIds, initialTemplateId, onStarted }: BatchSetupProps) {
     const dispatch = useAppDispatch();
-    const schools = useAppSelector(selectPipelineSchools);
+    const schools = useAppSelector(selectPipelineSchools).filter(({ programId }) => programIds.includes(programId));
     const profile = useAppSelector(selectProfile);
     const ownTemplates = useAppSelector(selectTemplates);
     const unfinishedBatch = useAppSelector(selectUnfinishedBatch);
-    const [selectedIds, setSelectedIds] = useState(initialProgramIds);
     const [templateId, setTemplateId] = useState(initialTemplateId);
     const [isPickerVisible, setIsPickerVisible] = useState(false);
 
+    if (schools.length === 0) return <Redirect href="/select-schools" />;
+
     const template = findTemplate(templateId, ownTemplates) ?? getIntroductionTemplate(profile);
-    const programIds = schools.map(({ programId }) => programId).filter((programId) => selectedIds.includes(programId));
-    const header = <ScreenHeader title="Write to several schools" navigation="close" />;
-
-    if (schools.length === 0) {
-        return (
-            <Screen header={header}>
-                <EmptyState
-                    title="Add some schools first"
-                    message="Once they’re in your pipeline, you can write to them one after another."
-                    action={{ label: 'Find programs', icon: 'magnify', onPress: () => router.dismissTo('/discover') }}
-                />
-            </Screen>
-        );
-    }
-
     const openPicker = () => setIsPickerVisible(true);
     const handleStart = () => {
-        dispatch(startBatch(template.id, programIds));
+        const pipelineProgramIds = schools.map(({ programId }) => programId);
+        dispatch(startBatch(template.id, pipelineProgramIds));
         onStarted();
     };
 
@@ -78,6 +64,7 @@ export function BatchSetup({ initialProgramIds, initialTemplateId, onStarted }: 
             <ListGroup>
                 <TemplateRow template={template} onPress={openPicker} />
             </ListGroup>
+            <SectionHeader title={formatCount(schools.length, 'school')} />
         </>
     );
     const footer = (
@@ -85,17 +72,18 @@ export function BatchSetup({ initialProgramIds, initialTemplateId, onStarted }: 
             <AppText variant="caption" color="muted" align="center">
                 You read and send each message yourself.
             </AppText>
-            <Button
-                label={programIds.length === 0 ? 'Choose schools' : `Write to ${formatCount(programIds.length, 'school')}`}
-                isDisabled={programIds.length === 0}
-                onPress={handleStart}
-            />
+            <Button label="Start writing" onPress={handleStart} />
         </>
     );
 
     return (
-        <Screen header={header} footer={footer} isScrollable={false}>
-            <BatchSchoolList header={listHeader} schools={schools} selectedIds={programIds} onChange={setSelectedIds} />
+        <Screen header={<ScreenHeader title="Write to several schools" navigation="close" />} footer={footer} isScrollable={false}>
+            <GroupedList
+                header={listHeader}
+                items={schools}
+                getKey={(school) => school.programId}
+                renderRow={(school) => <BatchRecipientRow school={school} channel={template.channel} />}
+            />
             <TemplatePickerSheet
                 isVisible={isPickerVisible}
                 templateId={template.id}

@@ -32,11 +32,16 @@ export function BatchStep({ batch, item }: BatchStepProps) {
     const savedDraft = useAppSelector((state) => (item.draftId ? selectRecordById(state, 'drafts', item.draftId) : undefined));
     const [newDraftId] = useState(() => services.createUuid());
     const newComposition = { draftId: newDraftId, programId, coachId: null, templateId: batch.templateId, editedMessage: null };
-    const composer = useComposer(savedDraft ? convertDraftToComposition(savedDraft) : newComposition, batch.sharedReplacements);
+    const composer = useComposer(
+        savedDraft?.status === 'draft' ? convertDraftToComposition(savedDraft) : newComposition,
+        batch.sharedReplacements
+    );
     const { isSending, sendMessage, markAsSent } = useSendMessage(composer);
 
     const { draftId } = composer.composition;
-    useEffect(() => dispatch(changeBatchItem(programId, { draftId })), [dispatch, programId, draftId]);
+    useEffect(() => {
+        dispatch(changeBatchItem(programId, { draftId }));
+    }, [dispatch, programId, draftId]);
 
     const menu = (
         <ComposeMenu

@@ -1,12 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { Chip } from '@/components/common/Chip';
-import { ChipRow } from '@/components/common/ChipRow';
 import { mapMessageText } from '@/domain/outreach/message';
 import { isRecipientItem, type MissingItem } from '@/domain/outreach/missingInfo';
 import { replacePlaceholders } from '@/domain/outreach/placeholders';
-import { PROFILE_FIELDS } from '@/domain/profile/fields';
+import { getProfileFieldPath } from '@/domain/profile/fields';
 
 import { ComposeNotices } from './ComposeNotices';
 import { ComposeSheets, type ComposeSheetName } from './ComposeSheets';
@@ -15,6 +13,7 @@ import { MissingInfoPanel } from './MissingInfoPanel';
 import { PlaceholderSheet, type ReplacementHandler } from './PlaceholderSheet';
 import { PortalDetails } from './PortalDetails';
 import { RecipientCard } from './RecipientCard';
+import { TextSourceChips } from './TextSourceChips';
 import type { Composer } from './useComposer';
 
 interface ComposeFormProps {
@@ -27,13 +26,13 @@ export function ComposeForm({ composer, isSchoolFixed = false, onReplaceInBatch 
     const router = useRouter();
     const [activeSheet, setActiveSheet] = useState<ComposeSheetName | null>(null);
     const [placeholderItem, setPlaceholderItem] = useState<MissingItem | null>(null);
-    const { composition, program, coach, template, message, missingItems, editMessage } = composer;
+    const { composition, program, coach, message, missingItems, warnings, editMessage } = composer;
 
     const openRecipientSheet = () => setActiveSheet(program ? 'coach' : 'school');
 
     const handleItemPress = (item: MissingItem) => {
         if (item.profileField) {
-            router.push(`/profile/${PROFILE_FIELDS[item.profileField].section}?field=${item.profileField}`);
+            router.push(getProfileFieldPath(item.profileField));
         } else if (isRecipientItem(item) && coach === null) {
             openRecipientSheet();
         } else {
@@ -53,25 +52,20 @@ export function ComposeForm({ composer, isSchoolFixed = false, onReplaceInBatch 
     return (
         <>
             <RecipientCard composer={composer} onPress={openRecipientSheet} />
-            <ChipRow>
-                <Chip
-                    label={template?.name ?? 'Template'}
-                    aria-label={`Template: ${template?.name ?? 'none'}`}
-                    trailingIcon="chevron-down"
-                    isSelected={template !== null}
-                    onPress={() => setActiveSheet('template')}
-                />
-                <Chip
-                    label="AI Generate"
-                    icon="creation"
-                    isSelected={composition.editedMessage?.aiGenerated}
-                    onPress={() => setActiveSheet(program ? 'ai' : 'schoolBeforeAi')}
-                />
-            </ChipRow>
+            <TextSourceChips
+                composer={composer}
+                onTemplatePress={() => setActiveSheet('template')}
+                onAiPress={() => setActiveSheet(program ? 'ai' : 'schoolBeforeAi')}
+            />
             <PortalDetails />
             <ComposeNotices composer={composer} />
             <MissingInfoPanel composer={composer} onItemPress={handleItemPress} onOpenSheet={setActiveSheet} />
-            <MessageEditor message={message} onChange={editMessage} onPlaceholderPress={handlePlaceholderPress} />
+            <MessageEditor
+                message={message}
+                warnings={warnings}
+                onChange={editMessage}
+                onPlaceholderPress={handlePlaceholderPress}
+            />
 
             <ComposeSheets
                 composer={composer}
@@ -85,7 +79,7 @@ export function ComposeForm({ composer, isSchoolFixed = false, onReplaceInBatch 
                     isVisible={activeSheet === 'placeholder'}
                     item={placeholderItem}
                     onReplace={handleReplace}
-                    onReplaceInBatch={onReplaceInBatch}
+                    onReplaceInBatch={isRecipientItem(placeholderItem) ? undefined : onReplaceInBatch}
                     onDismiss={() => setActiveSheet(null)}
                 />
             )}

@@ -9,7 +9,7 @@ interface ComposeNoticesProps {
 }
 
 export function ComposeNotices({ composer }: ComposeNoticesProps) {
-    const { composition, programQuery, departedCoachName, warnings, contactNotice, canUndoGeneration, undoGeneration } = composer;
+    const { composition, programQuery, departedCoachName, contactNotice, canUndoGeneration, undoGeneration } = composer;
     const hasStaffLoadFailed = composition.programId !== null && !programQuery.hasDetail && !programQuery.isFetching;
     return (
         <>
@@ -33,7 +33,6 @@ export function ComposeNotices({ composer }: ComposeNoticesProps) {
                     message="This draft was written for that coach. Choose another to start a new message."
                 />
             )}
-            {warnings.length > 0 && <Notice tone="error" title="Check before you send" message={warnings.join('\n')} />}
             {contactNotice !== null && <Notice message={contactNotice} />}
             {canUndoGeneration && (
                 <Notice

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Notice } from '@/components/common/Notice';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
 import type { Message } from '@/domain/outreach/message';
@@ -14,15 +15,20 @@ const VIEW_OPTIONS = [
 
 interface MessageEditorProps {
     message: Message;
+    /** Shown only in the preview, where they cannot move the input while a link or a name is half typed. */
+    warnings: readonly string[];
     onChange: (changes: Partial<Message>) => void;
     onPlaceholderPress: (placeholderText: string) => void;
 }
 
-export function MessageEditor({ message, onChange, onPlaceholderPress }: MessageEditorProps) {
+export function MessageEditor({ message, warnings, onChange, onPlaceholderPress }: MessageEditorProps) {
     const [view, setView] = useState<'preview' | 'edit'>('preview');
     return (
         <>
             <SegmentedControl label="Message view" options={VIEW_OPTIONS} value={view} onChange={setView} />
+            {view === 'preview' && warnings.length > 0 && (
+                <Notice tone="error" title="Check before you send" message={warnings.join(' ')} />
+            )}
             {view === 'preview' && <MessagePreview message={message} onPlaceholderPress={onPlaceholderPress} />}
             {view === 'edit' && message.channel === 'email' && (
                 <TextField

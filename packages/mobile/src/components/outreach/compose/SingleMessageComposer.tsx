@@ -1,3 +1,4 @@
+import { AppText } from '@/components/common/AppText';
 import { FormScreen } from '@/components/common/FormScreen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import type { Composition } from '@/domain/outreach/composition';
@@ -35,19 +36,24 @@ export function SingleMessageComposer({ initialComposition }: SingleMessageCompo
         showUndo('Draft deleted', composer.deleteDraft());
     };
 
-    const menu = isSaved && (
-        <ComposeMenu
-            title="Draft saved"
-            subtitle="You’ll find it under Outreach, in History."
-            sendBlocker={composer.sendBlocker}
-            destructiveAction={{ label: 'Delete draft', icon: 'trash-can-outline', onPress: handleDelete }}
-            onMarkAsSent={markAsSent}
-        />
+    const actions = isSaved && (
+        <>
+            <AppText variant="caption" color="muted">
+                Saved
+            </AppText>
+            <ComposeMenu
+                title="Draft saved"
+                subtitle="You’ll find it under Outreach, in History."
+                sendBlocker={composer.sendBlocker}
+                destructiveAction={{ label: 'Delete draft', icon: 'trash-can-outline', onPress: handleDelete }}
+                onMarkAsSent={markAsSent}
+            />
+        </>
     );
 
     return (
         <FormScreen
-            header={<ScreenHeader title="Write to coach" navigation="close" actions={menu} />}
+            header={<ScreenHeader title="Write to coach" navigation="close" actions={actions} />}
             footer={<SendFooter composer={composer} isSending={isSending} onSend={sendMessage} />}
         >
             <ComposeForm composer={composer} />

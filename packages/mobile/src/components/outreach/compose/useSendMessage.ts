@@ -29,7 +29,7 @@ export function useSendMessage(composer: Composer, onSent?: (outcome: SendOutcom
         composer.warnings.length === 0 ||
         confirm({
             title: 'Send it like this?',
-            message: composer.warnings.join('\n'),
+            message: composer.warnings.join(' '),
             confirmLabel: 'Send anyway',
             cancelLabel: 'Keep editing',
             isDestructive: true,

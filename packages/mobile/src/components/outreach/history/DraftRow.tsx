@@ -1,19 +1,16 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { SchoolMonogram } from '@/components/common/SchoolMonogram';
 import { formatShortDate, toCalendarDate } from '@/domain/dates';
 import { getDraftTime } from '@/domain/outreach/history';
-import { CHANNEL_LABELS } from '@/domain/outreach/message';
 import type { Draft } from '@/domain/records';
+import { joinFacts } from '@/domain/text';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectToday } from '@/state/device/deviceSelectors';
 import { selectSavedPrograms } from '@/state/directory/directorySlice';
-import { spacing } from '@/styles/tokens';
 
 import { CHANNEL_ICONS } from '../channelIcons';
 
@@ -27,33 +24,23 @@ export const DraftRow = memo(function DraftRow({ draft }: DraftRowProps) {
     const router = useRouter();
     const today = useAppSelector(selectToday);
     const program = useAppSelector((state) => (draft.programId === null ? undefined : selectSavedPrograms(state)[draft.programId]));
+    const excerpt = (draft.subject || draft.body).slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
     const isSent = draft.status === 'sent';
     const date = toCalendarDate(getDraftTime(draft));
-    const channelLabel = CHANNEL_LABELS[draft.channel];
+    const dateLabel = date === today ? 'Today' : formatShortDate(date, today);
 
     return (
         <ListRow
             title={program?.shortName ?? (draft.programId === null ? 'No school yet' : 'School not loaded')}
-            subtitle={draft.coachName ? `${channelLabel} to ${draft.coachName}` : channelLabel}
+            subtitle={joinFacts([dateLabel, draft.coachName])}
             icon={program ? undefined : CHANNEL_ICONS[draft.channel]}
             leading={program && <SchoolMonogram program={program} />}
-            trailing={
-                <View style={styles.status}>
-                    <AppText variant="caption" color="muted">
-                        {date === today ? 'Today' : formatShortDate(date, today)}
-                    </AppText>
-                    <Icon name={isSent ? 'check' : 'pencil-outline'} size={18} color={isSent ? 'success' : 'warning'} />
-                </View>
-            }
+            hasChevron
             onPress={() => router.push(isSent ? `/message/${draft.id}` : `/compose?draftId=${draft.id}`)}
         >
             <AppText variant="caption" numberOfLines={1}>
-                {(draft.subject || draft.body).slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ')}
+                {draft.channel === 'dm' ? `DM: ${excerpt}` : excerpt}
             </AppText>
         </ListRow>
     );
-});
-
-const styles = StyleSheet.create({
-    status: { alignItems: 'flex-end', gap: spacing.xs },
 });

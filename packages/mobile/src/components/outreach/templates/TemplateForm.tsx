@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { FormScreen } from '@/components/common/FormScreen';
@@ -17,6 +18,7 @@ import { useSnackbar } from '@/hooks/useSnackbar';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { trackEvent } from '@/state/analytics/analyticsThunks';
 import { saveRecord } from '@/state/records/recordThunks';
+import { radius, spacing } from '@/styles/tokens';
 
 import { MessagePreview } from '../MessagePreview';
 import { ReadinessBadge } from './ReadinessBadge';
@@ -53,17 +55,14 @@ export function TemplateForm({ templateId, defaultValues }: TemplateFormProps) {
         goBack();
     });
 
-    const footer = (
-        <>
-            <TemplateToolbar cursor={cursor} />
-            <Button label="Save template" onPress={handleSave} />
-        </>
+    const saveButton = (
+        <Button isCompact label="Save" aria-label="Save template" variant="accent" onPress={handleSave} style={styles.saveButton} />
     );
 
     return (
         <FormScreen
-            header={<ScreenHeader title={templateId ? 'Edit template' : 'New template'} navigation="close" />}
-            footer={footer}
+            header={<ScreenHeader title={templateId ? 'Edit template' : 'New template'} navigation="close" actions={saveButton} />}
+            footer={<TemplateToolbar cursor={cursor} />}
         >
             {templateId !== undefined && <RejectionNotice type="templates" id={templateId} />}
             <FormTextField control={control} name="name" label="Template name" placeholder="Summer schedule" returnKeyType="done" />
@@ -98,3 +97,7 @@ export function TemplateForm({ templateId, defaultValues }: TemplateFormProps) {
         </FormScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    saveButton: { marginRight: 10, paddingHorizontal: spacing.xl, borderRadius: radius.pill },
+});

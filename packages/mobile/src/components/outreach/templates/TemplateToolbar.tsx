@@ -25,6 +25,7 @@ export function TemplateToolbar({ cursor }: TemplateToolbarProps) {
                 <Button
                     isCompact
                     label="Insert field"
+                    icon="plus"
                     variant="tonal"
                     onPress={() => setIsPickerVisible(true)}
                     style={styles.button}

@@ -1,7 +1,7 @@
 import { GREETING, SIGNATURE } from './sharedText';
 import type { BuiltInTemplate } from './types';
 
-const SUBJECT_IDENTITY = '{fullName}[[, {recruitClass} {positions}]]';
+const SUBJECT_IDENTITY = '{fullName}[[, {recruitClass}]] [[{positions}]]';
 const REMINDER = "[[I'm a {recruitClass} {positionName} from {currentSchool}.]]";
 const OPTIONAL_VIDEO = `[[My latest video:
 {videoUrl}]]`;

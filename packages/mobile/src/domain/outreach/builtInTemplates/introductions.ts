@@ -4,13 +4,13 @@ import type { BuiltInTemplate } from './types';
 export const HITTER_INTRODUCTION: BuiltInTemplate = {
     id: 'hitter-introduction',
     name: 'Hitter introduction',
-    description: 'Your first email to a coach',
+    description: 'First email, as a hitter',
     mode: 'highSchool',
     channel: 'email',
     subject: '{gradYear} [[{positions}]] {fullName}[[ · {exitVelo} mph exit velo]][[ · {city}, {state}]]',
     body: `${GREETING}
 
-I'm a {gradYear} {positionName} at {highSchool} [[({city}, {state})]], and I'd like to play for you at {schoolName}. [[I play travel ball with {travelTeam}.]]
+I'm a {gradYear} {positionName} at {highSchool} [[({city}, {state})]], and I'd like to play for you at {schoolName}. [[My travel team is {travelTeam}.]]
 
 [[Exit velocity: {exitVelo} mph]]
 [[60-yard dash: {sixtyYard}]]
@@ -33,13 +33,13 @@ ${REFERENCES}`,
 export const PITCHER_INTRODUCTION: BuiltInTemplate = {
     id: 'pitcher-introduction',
     name: 'Pitcher introduction',
-    description: 'Lead with your velocity',
+    description: 'First email, as a pitcher',
     mode: 'highSchool',
     channel: 'email',
     subject: '{gradYear} [[{positions}]] {fullName}[[ · {fastballMph} mph]][[ · {city}, {state}]]',
     body: `${GREETING}
 
-I'm a {gradYear} {positionName} at {highSchool} [[({city}, {state})]], and I'd like to pitch for you at {schoolName}. My fastball is {fastballMph} mph[[, and I'm {heightIn}, {weightLb} lb]]. [[I play travel ball with {travelTeam}.]]
+I'm a {gradYear} {positionName} at {highSchool} [[({city}, {state})]], and I'd like to pitch for you at {schoolName}. My fastball is {fastballMph} mph[[, and I'm {heightIn}, {weightLb} lb]]. [[My travel team is {travelTeam}.]]
 
 My latest video:
 {videoUrl}
@@ -56,7 +56,7 @@ ${REFERENCES}`,
 export const TRANSFER_INTRODUCTION: BuiltInTemplate = {
     id: 'transfer-introduction',
     name: 'Transfer introduction',
-    description: 'Your first email from the portal',
+    description: 'First email from the portal',
     mode: 'portal',
     channel: 'email',
     subject: 'Transfer [[{positions}]] {fullName}[[ · {currentCollege}]][[ · {eligibilityLeft} left]]',

@@ -7,7 +7,8 @@ from directory.models import Event, EventKind, Program
 from directory.program_lookup import PROGRAM_COLUMN_ALIASES, create_program_parser
 from directory.queries import get_earliest_current_date
 from directory.search_text import normalize_text
-from tables.cells import create_choice_parser, parse_boolean, parse_date, parse_text, parse_url, parse_usd
+from tables.cells import create_choice_parser, parse_boolean, parse_text, parse_url, parse_usd
+from tables.dates import DateParser
 from tables.imports import ImportReport
 from tables.model_fields import CellParsers, DuplicateDetector, FieldValues, apply_field_values, parse_field_values
 from tables.reader import Row, Table, parse_rows, read_table
@@ -31,8 +32,6 @@ COLUMN_ALIASES = {
 PARSERS: CellParsers = {
     "kind": create_choice_parser({kind.value: kind for kind in EventKind}),
     "name": parse_text,
-    "start_date": parse_date,
-    "end_date": parse_date,
     "location": parse_text,
     "cost_usd": parse_cost,
     "signup_url": parse_url,
@@ -42,10 +41,14 @@ PARSERS: CellParsers = {
 
 def import_events(*, file: IO[bytes]) -> ImportReport:
     """Make `file` the whole schedule of each program that it names: an upcoming event that it omits is deactivated."""
-    table = read_table(file, required=REQUIRED_COLUMNS, optional=list(PARSERS), aliases=COLUMN_ALIASES)
-    report = ImportReport()
+    date_parser = DateParser()
+    parsers = {**PARSERS, "program": create_program_parser(), "start_date": date_parser, "end_date": date_parser}
+    table = read_table(file, required=REQUIRED_COLUMNS, optional=list(parsers), aliases=COLUMN_ALIASES)
+    rows_by_key = _parse_table(table, parsers)
+
+    report = ImportReport(notes=date_parser.notes)
     modified_events = []
-    for event, values in _pair_with_events(_parse_table(table)):
+    for event, values in _pair_with_events(rows_by_key):
         if apply_field_values(event, values, label=f"{event} at {event.program.short_name}", report=report):
             modified_events.append(event)
     upsert_instances(Event, modified_events)
@@ -57,8 +60,7 @@ def _get_event_key(program: Program, name: str, start_date: date) -> Hashable:
     return program.id, normalize_text(name), start_date
 
 
-def _parse_table(table: Table) -> dict[Hashable, FieldValues]:
-    parsers = {"program": create_program_parser(), **PARSERS}
+def _parse_table(table: Table, parsers: CellParsers) -> dict[Hashable, FieldValues]:
     duplicates = DuplicateDetector("name")
 
     def parse_row(row: Row) -> tuple[Hashable, FieldValues]:

@@ -10,7 +10,8 @@ from directory.program_lookup import PROGRAM_COLUMN_ALIASES, create_program_pars
 from directory.search_text import normalize_text
 from maintenance.staff import save_staff
 from maintenance.staff_matching import get_name_key, match_staff
-from tables.cells import create_choice_parser, parse_boolean, parse_date, parse_text
+from tables.cells import create_choice_parser, parse_boolean, parse_text
+from tables.dates import DateParser
 from tables.errors import quote_value
 from tables.imports import ImportReport
 from tables.model_fields import CellParsers, DuplicateDetector, FieldValues, apply_field_values, parse_field_values
@@ -54,18 +55,19 @@ PARSERS: CellParsers = {
     "email": parse_text,
     "phone": parse_text,
     "social": parse_text,
-    "started_at": parse_date,
     "active": parse_boolean,
 }
 
 
 def import_staff(*, file: IO[bytes]) -> ImportReport:
     """Make `file` the whole staff of each program that it names: a coach whom it omits there is deactivated."""
-    table = read_table(file, required=REQUIRED_COLUMNS, optional=list(PARSERS), aliases=COLUMN_ALIASES)
-    rows_by_program = _parse_table(table)
+    date_parser = DateParser()
+    parsers = {**PARSERS, "program": create_program_parser(), "started_at": date_parser}
+    table = read_table(file, required=REQUIRED_COLUMNS, optional=list(parsers), aliases=COLUMN_ALIASES)
+    rows_by_program = _parse_table(table, parsers)
     prefetch_related_objects(list(rows_by_program), "staff")
 
-    report = ImportReport()
+    report = ImportReport(notes=date_parser.notes)
     modified_members = [
         member for program, rows in rows_by_program.items() for member in _apply_rows(program, rows, report)
     ]
@@ -82,8 +84,7 @@ def infer_role(title: str) -> StaffRole:
     return StaffRole.RECRUITING if "recruit" in normalized_title else StaffRole.OTHER
 
 
-def _parse_table(table: Table) -> dict[Program, list[FieldValues]]:
-    parsers = {"program": create_program_parser(), **PARSERS}
+def _parse_table(table: Table, parsers: CellParsers) -> dict[Program, list[FieldValues]]:
     duplicates = DuplicateDetector("name")
     rows_by_program: dict[Program, list[FieldValues]] = defaultdict(list)
 

@@ -3,8 +3,6 @@
 import re
 import unicodedata
 from collections.abc import Callable, Mapping
-from contextlib import suppress
-from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import TypeVar
 
@@ -19,24 +17,17 @@ DECIMAL_COMMA_NUMBER = re.compile(r"[\d.]+,\d+")
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}(\.\d{3})+")
 SPACE_GROUP_SEPARATOR = re.compile(r"(?<=\d)\s(?=\d{3}\b)")
 CURRENCY_AFFIX = re.compile(r"^(US\$|\$|USD)\s*|\s?(\$|USD)$", re.IGNORECASE)
-TIME_SUFFIX = re.compile(r"[ T]\d{1,2}:\d{2}(:\d{2}(\.\d+)?)?( ?[AP]M)?$", re.IGNORECASE)
-NUMERIC_DATE = re.compile(r"(\d{1,2})([./-])\d{1,2}\2(\d{2}|\d{4})")
-DATE_SEPARATOR = re.compile(r"[\s,./-]+")
-DATE_FORMATS = (
-    *("%Y %m %d", "%m %d %Y", "%m %d %y"),
-    *("%b %d %Y", "%B %d %Y", "%A %B %d %Y"),
-    *("%d %b %Y", "%d %B %Y", "%d %b %y"),
-)
 URL_SCHEME = re.compile(r"[a-z][a-z0-9+-]*:", re.IGNORECASE)
 SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|ERROR!|#+)")
-MONTH_COUNT = 12
+# Soft hyphens, zero-width spaces and direction marks, which come with text that is pasted from a web page.
+INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 
 
 def parse_text(text: str) -> str:
     """Return `text` on one line, with single spaces and composed accents."""
     if SPREADSHEET_ERROR.fullmatch(text):
         raise ValueError(f"{quote_value(text)} is a spreadsheet error. Correct the cell and save the file again.")
-    return " ".join(unicodedata.normalize("NFC", text).split())
+    return " ".join(unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text)).split())
 
 
 def parse_decimal(text: str) -> Decimal:
@@ -65,18 +56,6 @@ def parse_usd(text: str) -> Decimal:
 
 def parse_whole_usd(text: str) -> int:
     return parse_integer(CURRENCY_AFFIX.sub("", text))
-
-
-def parse_date(text: str) -> date:
-    """Parse an ISO date, a US date (month first) or a date with a month name. A local time after it is ignored."""
-    date_text = TIME_SUFFIX.sub("", text)
-    numeric_date = NUMERIC_DATE.fullmatch(date_text)
-    if numeric_date and (numeric_date[2] == "." or int(numeric_date[1]) > MONTH_COUNT):
-        raise ValueError(f"{quote_value(text)} may have the day first. Write dates as 2027-06-25 or 6/25/2027.")
-    for date_format in DATE_FORMATS:
-        with suppress(ValueError):
-            return datetime.strptime(DATE_SEPARATOR.sub(" ", date_text), date_format).replace(tzinfo=UTC).date()
-    raise ValueError(f"{quote_value(text)} is not a date. Write dates as 2027-06-25 or 6/25/2027.")
 
 
 def parse_url(text: str) -> str:

@@ -43,7 +43,7 @@ class ProgramAdmin(admin.ModelAdmin[Program]):
         ("Cost of attendance", {"fields": ("cost_in_state_usd", "cost_out_of_state_usd", "cost_year")}),
     )
     inlines = (StaffMemberInline,)
-    list_display = ("short_name", "id", "division", "conference", "city", "state", "active")
+    list_display = ("short_name", "division", "conference", "city", "state", "active")
     list_filter = ("division", StaffFilter, "active", "state")
     ordering = ("sort_name", "id")
     search_fields = ("id", "conference")

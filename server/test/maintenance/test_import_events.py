@@ -46,6 +46,18 @@ def test_keeps_the_stored_end_date_if_the_column_is_absent():
     assert Event.objects.get().end_date == date(2099, 6, 14)
 
 
+@pytest.mark.parametrize(
+    ("start_date", "expected_notes"),
+    [
+        ("02/08/2099", ['Dates are read month first: "02/08/2099" is February 8.']),
+        ("2/18/2099", []),
+        ("2099-02-08", []),
+    ],
+)
+def test_notes_how_it_read_a_date_with_two_readings(start_date, expected_notes):
+    assert import_lines(import_events, HEADER, f"lake-tx,camp,Camp,{start_date}").notes == expected_notes
+
+
 def test_repeated_import_changes_nothing():
     import_lines(import_events, f"{HEADER},cost", f"{ROW},$150")
 

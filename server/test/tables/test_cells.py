@@ -6,7 +6,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tables.cells import parse_boolean, parse_date, parse_integer, parse_text, parse_url, parse_usd
+from tables.cells import parse_boolean, parse_integer, parse_text, parse_url, parse_usd
+from tables.dates import parse_date
 
 
 @pytest.mark.parametrize("text", ["1250", "1,250", "$1,250", "$ 1,250.00", "1250 USD", "1\u00a0250", "US$1250"])
@@ -88,6 +89,10 @@ def test_lists_the_choices_for_an_unknown_value():
 
 def test_collapses_white_space_in_text():
     assert parse_text("Head\n  Coach") == "Head Coach"
+
+
+def test_removes_invisible_characters_from_text():
+    assert parse_text("\u202d(512) 555-0100\u202c\u200b") == "(512) 555-0100"
 
 
 def test_rejects_a_spreadsheet_error_as_text():

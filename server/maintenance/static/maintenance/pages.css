@@ -1,5 +1,9 @@
 /* The overview, the staff table of a program, and the import pages. */
 
+@media (width > 1024px) {
+  .dashboard #content.colMS { width: auto; max-width: 900px; }
+}
+
 .overview-search {
   display: flex;
   flex-wrap: wrap;

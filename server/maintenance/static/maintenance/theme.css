@@ -71,7 +71,12 @@ html:root {
   font-weight: 600;
 }
 
-a.button.default, input[type="submit"].default { color: var(--on-primary); }
+a.button.default, input[type="submit"].default, .login input[type="submit"] {
+  background: var(--default-button-bg);
+  color: var(--on-primary);
+  font-weight: 600;
+  text-transform: none;
+}
 
 input[type="text"], input[type="password"], input[type="email"], input[type="number"], textarea, select, .vTextField {
   border-radius: 8px;

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { AlertBell } from '@/components/alerts/AlertBell';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { DEFAULT_SEARCH, EMPTY_FILTERS } from '@/domain/discover/search';
+import { DEFAULT_SEARCH, EMPTY_FILTERS, type ProgramSearch } from '@/domain/discover/search';
 import type { Division } from '@/domain/programs';
 import { useProgramSearch } from '@/hooks/useProgramSearch';
 
@@ -31,26 +31,27 @@ export function DiscoverScreen({ linkedDivision }: DiscoverScreenProps) {
         }
     }
 
-    useEffect(() => {
+    const handleSearchChange = (nextSearch: ProgramSearch) => {
+        setSearch(nextSearch);
         // The tab stays mounted, so the parameter is cleared to let the same link apply again later.
         if (linkedDivision) {
             router.setParams({ division: undefined });
         }
-    }, [linkedDivision, router]);
+    };
 
     return (
         <Screen
             isScrollable={!hasPrograms}
             header={
                 <ScreenHeader title="Discover" actions={<AlertBell />}>
-                    <SearchControls search={search} result={result} onChange={setSearch} />
+                    <SearchControls search={search} result={result} onChange={handleSearchChange} />
                 </ScreenHeader>
             }
         >
             {hasPrograms ? (
-                <ProgramList search={search} result={result} onSortChange={(sort) => setSearch({ ...search, sort })} />
+                <ProgramList search={search} result={result} onSortChange={(sort) => handleSearchChange({ ...search, sort })} />
             ) : (
-                <SearchPlaceholder search={search} result={result} onSearchChange={setSearch} />
+                <SearchPlaceholder search={search} result={result} onSearchChange={handleSearchChange} />
             )}
         </Screen>
     );

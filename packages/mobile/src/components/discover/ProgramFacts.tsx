@@ -1,5 +1,6 @@
 import { AppText } from '@/components/common/AppText';
-import { formatConference, formatLocation, type ProgramSummary } from '@/domain/programs';
+import { formatConference } from '@/domain/conferences';
+import { formatLocation, type ProgramSummary } from '@/domain/programs';
 import { joinFacts } from '@/domain/text';
 
 const NO_BREAK_SPACE = '\u00a0';

@@ -1,3 +1,5 @@
+import { getConferenceAbbreviation } from '@/domain/conferences';
+import type { Division } from '@/domain/programs';
 import { joinFacts } from '@/domain/text';
 import { getStateName } from '@/domain/usStates';
 import type { components } from '@/services/api.generated';
@@ -29,19 +31,12 @@ const ENROLLMENT_LABELS: Record<string, string> = {
     '15000plus': '15,000+',
 } satisfies Record<EnrollmentBand, string>;
 
-/** The conferences whose usual short name is not their initials. */
-const CONFERENCE_ABBREVIATIONS: Record<string, string> = {
-    'American Conference': 'AAC',
-    'Atlantic 10 Conference': 'A10',
-    'Atlantic Sun Conference': 'ASUN',
-    'Big Ten Conference': 'B1G 10',
-    'Conference USA': 'CUSA',
-    'Northeast Conference': 'NEC',
-    'Northeast-10 Conference': 'NE10',
-    'Pacific West Conference': 'PacWest',
-    'Southeastern Conference': 'SEC',
-    'Southern Conference': 'SoCon',
-    'Southwestern Athletic Conference': 'SWAC',
+const DIVISION_DESCRIPTIONS: Record<Division, string> = {
+    D1: 'NCAA Division I',
+    D2: 'NCAA Division II',
+    D3: 'NCAA Division III',
+    NAIA: 'Four-year schools outside the NCAA',
+    JUCO: 'Two-year junior colleges',
 };
 
 const MAX_LISTED_STATE_COUNT = 5;
@@ -72,7 +67,7 @@ function buildConferenceOption({ name, divisions, states }: Conference): FilterO
             divisions.join(', '),
             states.length > MAX_LISTED_STATE_COUNT ? `${states.length} states` : states.join(', '),
         ]),
-        abbreviation: CONFERENCE_ABBREVIATIONS[name] ?? name.replace(/[^A-Z]/g, ''),
+        abbreviation: getConferenceAbbreviation(name),
     };
 }
 
@@ -81,7 +76,7 @@ export function listFilterOptions(name: ListFilterName, filters: ProgramFilters,
     const buildOption = (value: string) => ({ value, label: formatFilterValue(name, value), abbreviation: value });
     switch (name) {
         case 'division':
-            return DIVISIONS.map(buildOption);
+            return DIVISIONS.map((division) => ({ ...buildOption(division), description: DIVISION_DESCRIPTIONS[division] }));
         case 'enrollment':
             return Object.keys(ENROLLMENT_LABELS).map(buildOption);
         case 'state':

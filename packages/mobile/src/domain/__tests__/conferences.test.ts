@@ -1,0 +1,13 @@
+import { formatConference } from '../conferences';
+
+it.each([
+    ['Lone Star Conference', 'Lone Star'],
+    ['Conference USA', 'Conference USA'],
+    ['Rocky Mountain Athletic Conference', 'RMAC'],
+    ['Mid-America Intercollegiate Athletics Association', 'MIAA'],
+    ['Southeastern Conference', 'SEC'],
+    ['NJCAA Region 14', 'NJCAA Region 14'],
+    ['', ''],
+])('formats "%s" as "%s"', (conference, expectedText) => {
+    expect(formatConference(conference)).toBe(expectedText);
+});

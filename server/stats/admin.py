@@ -29,9 +29,6 @@ class PlayerStatInline(InningsColumnMixin, admin.TabularInline[PlayerStat, TeamS
     can_delete = False
     max_num = 0
 
-    def get_queryset(self, request: HttpRequest) -> QuerySet[PlayerStat]:
-        return super().get_queryset(request).select_related("team_season__program")
-
 
 @admin.register(TeamSeason)
 class TeamSeasonAdmin(admin.ModelAdmin[TeamSeason]):

@@ -71,7 +71,7 @@ class PlayerStat(models.Model):
     strikeouts = create_count_field()
 
     def __str__(self) -> str:
-        return f"{self.team_season} #{self.jersey}"
+        return f"Player #{self.jersey}"
 
     def clean(self) -> None:
         hitting = HittingLine._make(getattr(self, name) for name in HittingLine._fields)

@@ -20,6 +20,10 @@ def test_other_fractions_are_not_thirds_innings(text):
         parse_thirds_innings(text)
 
 
+def test_midpoint_of_innings_is_taken_in_outs():
+    assert convert_outs_to_innings((parse_thirds_innings("10.2") + parse_thirds_innings("11.1")) / 2) == 11.0
+
+
 @given(st.integers(0, MAX_COUNT))
 def test_formatted_innings_parse_to_the_same_outs(outs):
     assert parse_thirds_innings(str(convert_outs_to_innings(outs))) == outs

@@ -1,3 +1,6 @@
+import pytest
+
+from test.concurrency import run_concurrently
 from test.directory.factories import ProgramFactory
 from test.stats.factories import build_hitter, build_pitcher, create_roster
 
@@ -72,3 +75,10 @@ def test_program_count_excludes_inactive_programs(fetch_level):
     ProgramFactory(active=False)
 
     assert fetch_level("D2")["programCount"] == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_imports_are_all_in_the_summary(fetch_level):
+    run_concurrently([create_roster] * 4)
+
+    assert fetch_level("D2")["stats"]["programCount"] == 4

@@ -31,6 +31,7 @@ export const lightPalette = {
     outfield: '#D9E2EC',
     infield: '#BCCCDC',
     chalk: WHITE,
+    switchThumb: WHITE,
     pressed: 'rgba(130, 154, 177, 0.28)',
     backdrop: 'rgba(7, 15, 28, 0.6)',
 };

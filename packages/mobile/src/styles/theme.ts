@@ -15,6 +15,7 @@ export type ColorScheme = 'light' | 'dark';
 
 interface AppTheme extends MD3Theme {
     colorScheme: ColorScheme;
+    isHeader: boolean;
     colors: MD3Theme['colors'] & Palette;
     stageColors: StageColors;
 }
@@ -64,7 +65,14 @@ function mapMaterialRoles(palette: Palette): MD3Theme['colors'] {
 
 function createTheme(colorScheme: ColorScheme, palette: Palette, stageColors: StageColors): AppTheme {
     const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-    return { ...baseTheme, colorScheme, fonts, stageColors, colors: { ...mapMaterialRoles(palette), ...palette } };
+    return {
+        ...baseTheme,
+        colorScheme,
+        isHeader: palette === headerPalette,
+        fonts,
+        stageColors,
+        colors: { ...mapMaterialRoles(palette), ...palette },
+    };
 }
 
 export const themes = {

@@ -4,6 +4,7 @@ import type { ColorName } from '@/styles/palettes';
 import { useAppTheme } from '@/styles/theme';
 import { fontFamilies, typography, type TextVariant } from '@/styles/tokens';
 
+/** For text that is already large, and for the header, which does not scroll. */
 const MAX_DISPLAY_FONT_SCALE = 1.4;
 const MAX_BODY_FONT_SCALE = 2;
 
@@ -16,11 +17,13 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color = 'text', align, isTabular, style, ...textProps }: AppTextProps) {
-    const { colors } = useAppTheme();
+    const { colors, isHeader } = useAppTheme();
     const font = typography[variant];
     return (
         <Text
-            maxFontSizeMultiplier={font.fontFamily === fontFamilies.display ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE}
+            maxFontSizeMultiplier={
+                isHeader || font.fontFamily === fontFamilies.display ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE
+            }
             style={[font, { color: colors[color], textAlign: align }, isTabular && styles.tabular, style]}
             {...textProps}
         />

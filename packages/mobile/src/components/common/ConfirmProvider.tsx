@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { ConfirmContext, type ChoiceOptions } from '@/hooks/useConfirm';
@@ -7,6 +7,8 @@ import { radius, spacing } from '@/styles/tokens';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+
+const MAX_DIALOG_WIDTH = 400;
 
 interface ConfirmProviderProps {
     children: ReactNode;
@@ -16,6 +18,10 @@ export function ConfirmProvider({ children }: ConfirmProviderProps) {
     const [options, setOptions] = useState<ChoiceOptions>({ title: '', choices: [] });
     const [isVisible, setIsVisible] = useState(false);
     const resolveRef = useRef<(choiceIndex: number | null) => void>(null);
+
+    // Percentages fail on iOS, where Paper splits the dialog's style between two nested views.
+    const { width, height } = useWindowDimensions();
+    const dialogSize = { width: Math.min(width - 2 * spacing.xl, MAX_DIALOG_WIDTH), maxHeight: height * 0.8 };
 
     const showDialog = useCallback((nextOptions: ChoiceOptions) => {
         // A dialog that is still open counts as cancelled.
@@ -39,7 +45,7 @@ export function ConfirmProvider({ children }: ConfirmProviderProps) {
                 {children}
             </View>
             <View aria-hidden={!isVisible} style={[StyleSheet.absoluteFill, styles.overlay]}>
-                <Dialog visible={isVisible} onDismiss={() => closeDialog(null)} style={styles.dialog}>
+                <Dialog visible={isVisible} onDismiss={() => closeDialog(null)} style={[styles.dialog, dialogSize]}>
                     <ScrollView
                         role="alertdialog"
                         aria-label={options.title}
@@ -73,7 +79,7 @@ export function ConfirmProvider({ children }: ConfirmProviderProps) {
 const styles = StyleSheet.create({
     app: { flex: 1 },
     overlay: { pointerEvents: 'box-none' },
-    dialog: { width: '88%', maxWidth: 400, maxHeight: '90%', alignSelf: 'center', marginHorizontal: 0, borderRadius: radius.sheet },
+    dialog: { alignSelf: 'center', marginHorizontal: 0, borderRadius: radius.sheet },
     // Dialog gives its first child a top margin.
     scrollView: { marginTop: 0 },
     content: { gap: spacing.sm, padding: spacing.xl },

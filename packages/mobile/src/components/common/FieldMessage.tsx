@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/styles/tokens';
 
 import { AppText } from './AppText';
@@ -11,13 +12,14 @@ export interface FieldMessageProps {
 }
 
 export function FieldMessage({ error, helperText }: FieldMessageProps) {
+    useAnnouncement(error);
     if (!error && !helperText) {
         return null;
     }
     return (
         <AppText
             role={error ? 'alert' : undefined}
-            aria-live="polite"
+
             variant="caption"
             color={error ? 'error' : 'muted'}
             style={styles.message}

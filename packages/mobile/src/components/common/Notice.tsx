@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { toneColors, type Tone } from '@/styles/palettes';
 import { useAppTheme } from '@/styles/theme';
 import { radius, sizes, spacing } from '@/styles/tokens';
@@ -30,10 +31,11 @@ interface NoticeProps {
 export function Notice({ tone = 'neutral', icon = TONE_ICONS[tone], title, message, action, children }: NoticeProps) {
     const { colors } = useAppTheme();
     const { fill, foreground } = toneColors[tone];
+    useAnnouncement(tone === 'error' ? (message ?? title) : undefined);
     return (
         <View
             role={tone === 'error' ? 'alert' : undefined}
-            aria-live="polite"
+
             style={[styles.notice, { backgroundColor: colors[fill] }]}
         >
             <Row align={title && message ? 'flex-start' : 'center'}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -7,7 +8,8 @@ import { ThemeScope } from './ThemeScope';
 
 /** A modal bottom sheet. Its children mount on each opening, and unmount after the closing animation. */
 export function Sheet(props: SheetProps) {
-    const { isVisible } = props;
+    // The portal is above every screen, so the sheet must hide while a notification or link opens another one.
+    const isVisible = useIsFocused() && props.isVisible;
     const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
     const [openCount, setOpenCount] = useState(0);
 
@@ -35,7 +37,7 @@ export function Sheet(props: SheetProps) {
     return (
         <Portal key={openCount}>
             <ThemeScope scope="content">
-                <SheetPanel {...props} />
+                <SheetPanel {...props} isVisible={isVisible} />
             </ThemeScope>
         </Portal>
     );

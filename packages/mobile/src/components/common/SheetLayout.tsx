@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { radius, spacing } from '@/styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { SheetBody } from './SheetBody';
 
 export interface SheetContent {
     title: string;
@@ -70,11 +70,7 @@ export function SheetLayout({
                 </Row>
                 {pinnedContent}
             </View>
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={styles.body} onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}>
-                    {children}
-                </View>
-            </BottomSheetScrollView>
+            <SheetBody onHeightChange={setBodyHeight}>{children}</SheetBody>
             <View
                 style={[styles.footer, { marginBottom: bottomInset }]}
                 onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -89,6 +85,5 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: 10, paddingBottom: spacing.sm },
     handle: { width: 38, height: 4, alignSelf: 'center', borderRadius: radius.pill },
-    body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 10 },
 });

@@ -54,12 +54,7 @@ export function SheetPanel({ isVisible, onDismiss, isFullHeight, hasUnsavedChang
     }, [isVisible]);
 
     return (
-        <View
-            accessibilityViewIsModal={isVisible}
-            aria-hidden={!isVisible}
-            onAccessibilityEscape={requestDismiss}
-            style={StyleSheet.absoluteFill}
-        >
+        <View aria-hidden={!isVisible} onAccessibilityEscape={requestDismiss} style={StyleSheet.absoluteFill}>
             <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}>
                 <Pressable
                     role="button"

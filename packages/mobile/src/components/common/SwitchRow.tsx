@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { useAppTheme } from '@/styles/theme';
@@ -22,10 +23,12 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
             {...rowProps}
             actions={
                 <Switch
-                    aria-label={rowProps.title}
+                    accessibilityLabel={rowProps.title}
                     value={value}
                     disabled={rowProps.isDisabled}
-                    color={colors.successBar}
+                    color={colors.switchThumb}
+                    trackColor={{ false: colors.border, true: colors.successBar }}
+                    style={styles.switch}
                     hitSlop={spacing.md}
                     onValueChange={onChange}
                 />
@@ -33,3 +36,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
         />
     );
 }
+
+const styles = StyleSheet.create({
+    // On iOS, Switch sets alignSelf to 'flex-start'.
+    switch: { alignSelf: 'center' },
+});

@@ -35,8 +35,6 @@ export function TextField({
 }: TextFieldProps) {
     const { colors } = useAppTheme();
     const [isFocused, setIsFocused] = useState(false);
-    const [contentHeight, setContentHeight] = useState(0);
-    const multilineHeight = Math.max(minLineCount * typography.body.lineHeight, Math.floor(contentHeight));
     const inputRef = useRef<TextInput>(null);
     useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
 
@@ -57,8 +55,10 @@ export function TextField({
                         ref={inputRef}
                         aria-label={label}
                         accessibilityHint={error ?? helperText}
-                        style={[inputProps.multiline && [styles.multiline, { minHeight: multilineHeight }], style]}
-                        onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
+                        style={[
+                            inputProps.multiline && [styles.multiline, { minHeight: minLineCount * typography.body.lineHeight }],
+                            style,
+                        ]}
                         onFocus={(event) => {
                             setIsFocused(true);
                             onFocus?.(event);

@@ -28,8 +28,8 @@ export function UiProviders({ colorScheme, children }: UiProvidersProps) {
                         <ConfirmProvider>
                             <OpenSheetContext value={changeOpenSheetCount}>
                                 <Portal.Host>
-                                    {/* Android has no accessibilityViewIsModal, so TalkBack would reach the screen under a sheet. */}
                                     <View
+                                        accessibilityElementsHidden={isSheetOpen}
                                         importantForAccessibility={isSheetOpen ? 'no-hide-descendants' : 'auto'}
                                         collapsable={false}
                                         style={styles.fill}

@@ -4,10 +4,11 @@ import type { TextInputProps } from 'react-native';
 export const inputPresets = {
     name: { autoCapitalize: 'words', autoCorrect: false },
     email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
-    phone: { inputMode: 'tel' },
+    // An iOS number pad has no return key; `returnKeyType` adds a Done bar above it.
+    phone: { inputMode: 'tel', returnKeyType: 'done' },
     url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
-    integer: { inputMode: 'numeric' },
-    decimal: { inputMode: 'decimal' },
+    integer: { inputMode: 'numeric', returnKeyType: 'done' },
+    decimal: { inputMode: 'decimal', returnKeyType: 'done' },
 } satisfies Record<string, TextInputProps>;
 
 /** Returns the props that make the return key call `focusNextField` without closing the keyboard. */

@@ -1,4 +1,5 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
 import { useState, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -36,9 +37,8 @@ function RemoveButton() {
 }
 
 async function renderWithProviders(element: ReactNode) {
-    jest.useFakeTimers();
     const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-    render(<UiProviders colorScheme="light">{element}</UiProviders>);
+    renderRouter({ index: () => <UiProviders colorScheme="light">{element}</UiProviders> });
     await advanceTime();
     const pressAndroidBack = () => act(async () => addBackListener.mock.lastCall?.[1]());
     return { user: userEvent.setup(), pressAndroidBack };

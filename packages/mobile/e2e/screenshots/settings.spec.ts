@@ -45,7 +45,7 @@ test('settings', async ({ page }) => {
 });
 
 test('settings subpages', async ({ page }) => {
-    await signIn(page, { route: '/settings' });
+    await signIn(page, { demo: 'highSchool', route: '/settings' });
     await page.getByRole('button', { name: /Up to date/ }).click();
     await captureScreen(page, 'settings-sync');
 

@@ -4,11 +4,11 @@ import { AppText } from '@/components/common/AppText';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { useServices } from '@/hooks/useServices';
-import { spacing } from '@/styles/tokens';
 
 const DATA_CREDITS = [
     {
@@ -30,13 +30,15 @@ export function AboutScreen() {
         <Screen
             header={
                 <ScreenHeader title="About" navigation="back">
-                    <View style={styles.brand}>
+                    <Row gap="lg">
                         <Image aria-hidden source={require('../../../assets/splash-icon.png')} style={styles.logo} />
-                        <AppText variant="largeTitle">Leadoff</AppText>
-                        <AppText variant="caption" color="muted">
-                            Version {appVersion}
-                        </AppText>
-                    </View>
+                        <View>
+                            <AppText variant="largeTitle">Leadoff</AppText>
+                            <AppText variant="caption" color="muted">
+                                Version {appVersion}
+                            </AppText>
+                        </View>
+                    </Row>
                 </ScreenHeader>
             }
         >
@@ -52,6 +54,5 @@ export function AboutScreen() {
 }
 
 const styles = StyleSheet.create({
-    logo: { width: 72, height: 72 },
-    brand: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.md },
+    logo: { width: 56, height: 56 },
 });

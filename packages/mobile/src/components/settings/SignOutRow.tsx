@@ -13,7 +13,7 @@ function buildDialog(unsyncedCount: number): ChoiceOptions<'export' | 'signOut'>
     if (unsyncedCount === 0) {
         return {
             title: 'Sign out?',
-            message: 'Your data is removed from this phone. It stays in your account for the next time you sign in.',
+            message: 'Your data will be removed from this phone. It stays in your account for the next time you sign in.',
             choices: [{ value: 'signOut', label: 'Sign out' }],
         };
     }

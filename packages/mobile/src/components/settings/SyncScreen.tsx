@@ -12,6 +12,7 @@ import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectPendingRecords, selectRejectedRecords } from '@/state/records/recordSelectors';
 import { spacing } from '@/styles/tokens';
 
+import { RecordCounts } from './RecordCounts';
 import { selectLastSyncedText, selectSyncStatus } from './syncStatus';
 import { UnsyncedRecordList } from './UnsyncedRecordList';
 
@@ -44,6 +45,7 @@ export function SyncScreen() {
             </Card>
             <UnsyncedRecordList title="Needs a fix" records={rejectedRecords} />
             <UnsyncedRecordList title="Waiting to sync" records={pendingRecords} />
+            <RecordCounts />
         </Screen>
     );
 }

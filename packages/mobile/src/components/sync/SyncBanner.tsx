@@ -15,7 +15,7 @@ import { describePendingChanges, SYNC_FAILURE_TEXT } from './syncText';
 /** Shows the most serious storage or sync problem, or nothing. */
 export function SyncBanner() {
     const router = useRouter();
-    const { refresh } = useSyncRefresh();
+    const { isRefreshing, refresh } = useSyncRefresh();
     const hasStorageProblem = useAppSelector((state) => selectHasWriteFailed(state) || selectCorruptRecordCount(state) > 0);
     const isOnline = useAppSelector(selectIsOnline);
     const failure = useAppSelector(selectSyncFailure);
@@ -29,9 +29,8 @@ export function SyncBanner() {
         return <OfflineBanner message={`Offline. ${describePendingChanges(pendingCount)}`} />;
     }
     if (failure) {
-        return (
-            <OfflineBanner message={`${SYNC_FAILURE_TEXT[failure]} ${describePendingChanges(pendingCount)}`} onRetry={refresh} />
-        );
+        const status = isRefreshing ? 'Trying again…' : SYNC_FAILURE_TEXT[failure];
+        return <OfflineBanner message={`${status} ${describePendingChanges(pendingCount)}`} onRetry={refresh} />;
     }
     if (rejectedCount > 0) {
         return (

@@ -1,7 +1,8 @@
 import { getNextPriority } from '../pipeline/priorities';
 import { getPipelineEntryId } from '../recordIds';
 import type { PipelineEntry } from '../records';
-import { createPendingRecord, getBlankEntryTimestamp, listValues, type LocalRecord, type RecordTables } from './localRecords';
+import { createPendingRecord, listValues, type LocalRecord, type RecordTables } from './localRecords';
+import { getBlankEntryTimestamp } from './timestamps';
 
 /** Returns a pending blank entry, sorted last, for each of `programIds` that has no entry. */
 export function createMissingEntries(tables: RecordTables, programIds: readonly string[], now: number): LocalRecord[] {

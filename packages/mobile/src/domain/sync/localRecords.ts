@@ -34,21 +34,6 @@ export function listValues<Type extends RecordType>(table: RecordTable<Type>): R
         .filter((value) => value !== null);
 }
 
-/** Returns the lowest timestamp that the server accepts, so that a blank entry loses to any entry that a player edited. */
-export function getBlankEntryTimestamp(tombstone: LocalRecord | undefined): number {
-    return (tombstone?.updatedAt ?? 0) + 1;
-}
-
-/** Returns a timestamp that wins over `previous` even if `now` comes from a slow clock. */
-export function getEditTimestamp(previous: LocalRecord | undefined, now: number): number {
-    if (!previous) {
-        return now;
-    }
-    // A restored entry must also win over the blank entry that another device may derive from the same tombstone.
-    const isRestoredEntry = previous.type === 'pipelineEntries' && previous.value === null;
-    return Math.max(now, (isRestoredEntry ? getBlankEntryTimestamp(previous) : previous.updatedAt) + 1);
-}
-
 export function createPendingRecord({ type, id, fields }: RecordChange, updatedAt: number): LocalRecord {
     return { type, id, updatedAt, value: fields && { ...fields, id, updatedAt }, isPending: true, rejection: null };
 }

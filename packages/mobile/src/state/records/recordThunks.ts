@@ -1,7 +1,8 @@
 import type { RecordChange, RecordFields, RecordType } from '@/domain/records';
 import { getKeyedRecordId } from '@/domain/recordIds';
 import { createMissingEntries } from '@/domain/sync/blankEntries';
-import { createPendingRecord, getEditTimestamp } from '@/domain/sync/localRecords';
+import { createPendingRecord } from '@/domain/sync/localRecords';
+import { getEditTimestamp } from '@/domain/sync/timestamps';
 
 import type { AppThunk } from '../types';
 import { selectRecordById } from './recordSelectors';
@@ -19,7 +20,7 @@ export function applyRecordChanges(changes: readonly RecordChange[]): AppThunk<R
         const previousState = getState();
         const now = services.clock.getTime();
         const records = changes.map((change) =>
-            createPendingRecord(change, getEditTimestamp(previousState.records[change.type][change.id], now))
+            createPendingRecord(change, getEditTimestamp(change, previousState.records[change.type][change.id], now))
         );
         dispatch(writeRecords(records));
         return changes.map(({ type, id }) => createChange(type, id, selectRecordById(previousState, type, id) ?? null));

@@ -10,15 +10,16 @@ import { accountOpened, sessionEnded, type SessionEndReason } from './sessionAct
 import { selectSession } from './sessionSelectors';
 import { noSessionFound, sessionStorageFailed } from './sessionSlice';
 
-/** Runs `task` on the session queue. If storage fails, the app shows that and offers `restoreSession`. */
-function runSessionTask(task: () => Promise<void>): AppThunk<Promise<void>> {
+/** Runs `task` on the session queue, then any revocation that is due. After a storage failure the app offers `restoreSession`. */
+function runSessionTask(task: AppThunk<Promise<void>>): AppThunk<Promise<void>> {
     return (dispatch, _getState, { sessionQueue }) =>
         sessionQueue.enqueue(async () => {
             try {
-                await task();
+                await dispatch(task);
             } catch {
                 dispatch(sessionStorageFailed());
             }
+            void dispatch(revokeEndedSessions());
         });
 }
 
@@ -37,7 +38,11 @@ function wipeEndedAccounts(): AppThunk<Promise<void>> {
 }
 
 function openStoredSession(): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { services, storageWriter }) => {
+    return async (dispatch, getState, { services, storageWriter }) => {
+        // Reading an open account again would replace edits that are made during the read.
+        if (selectSession(getState())) {
+            return;
+        }
         await dispatch(wipeEndedAccounts());
         const { session } = await readCredentials(services.secureStorage);
         if (!session) {
@@ -50,54 +55,58 @@ function openStoredSession(): AppThunk<Promise<void>> {
     };
 }
 
-/** Reads what the phone has stored: at launch, and again after a storage failure. */
-export function restoreSession(): AppThunk<Promise<void>> {
-    return async (dispatch) => {
-        await dispatch(
-            runSessionTask(async () => {
-                // The analytics switch is read first, because events can be sent once the installation id is known.
-                await dispatch(loadDevicePreferences());
-                await dispatch(loadInstallation());
-                await dispatch(openStoredSession());
-            })
-        );
-        void dispatch(revokeEndedSessions());
+function resetAccountState(reason: SessionEndReason): AppThunk {
+    return (dispatch, _getState, { services }) => {
+        dispatch(sessionEnded(reason));
+        dispatch(baseApi.util.resetApiState());
+        // A failure of the notification service must not stop the wipe.
+        services.notifications.replaceReminders([]).catch(() => undefined);
     };
 }
 
 /** An expired or replaced session leaves its records stored, for the next sign-in to that account. */
-export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { services }) => {
-        const session = selectSession(getState());
-        if (!session) {
-            return;
-        }
-        dispatch(sessionEnded(reason));
-        dispatch(baseApi.util.resetApiState());
+function storeSessionEnd({ token, accountId }: Session, reason: SessionEndReason): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { services }) => {
         const isTokenValid = reason === 'signedOut' || reason === 'replaced';
         const isWipeRequired = reason === 'signedOut' || reason === 'deleted';
-        const storeSignOut = runSessionTask(async () => {
-            await updateCredentials(services.secureStorage, ({ tokensToRevoke, accountIdsToWipe }) => ({
-                session: null,
-                tokensToRevoke: isTokenValid ? [...tokensToRevoke, session.token] : tokensToRevoke,
-                accountIdsToWipe: isWipeRequired ? [...accountIdsToWipe, session.accountId] : accountIdsToWipe,
-            }));
-            await dispatch(wipeEndedAccounts());
-        });
-        // A failure of the notification service must not stop the wipe.
-        await Promise.allSettled([dispatch(storeSignOut), services.notifications.replaceReminders([])]);
-        void dispatch(revokeEndedSessions());
+        await updateCredentials(services.secureStorage, ({ session, tokensToRevoke, accountIdsToWipe }) => ({
+            session: session?.token === token ? null : session,
+            tokensToRevoke: isTokenValid ? [...tokensToRevoke, token] : tokensToRevoke,
+            accountIdsToWipe: isWipeRequired ? [...accountIdsToWipe, accountId] : accountIdsToWipe,
+        }));
+        await dispatch(wipeEndedAccounts());
     };
 }
 
+/** Reads what the phone has stored: at launch, and again after a storage failure. */
+export function restoreSession(): AppThunk<Promise<void>> {
+    return runSessionTask(async (dispatch) => {
+        // The analytics switch is read first, because events can be sent once the installation id is known.
+        await dispatch(loadDevicePreferences());
+        await dispatch(loadInstallation());
+        await dispatch(openStoredSession());
+    });
+}
+
 export function startSession(session: Session): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { services }) => {
-        await dispatch(endSession('replaced'));
-        await dispatch(
-            runSessionTask(async () => {
-                await updateCredentials(services.secureStorage, () => ({ session }));
-                await dispatch(openStoredSession());
-            })
-        );
+    return runSessionTask(async (dispatch, getState, { services }) => {
+        const previousSession = selectSession(getState());
+        if (previousSession) {
+            dispatch(resetAccountState('replaced'));
+            await dispatch(storeSessionEnd(previousSession, 'replaced'));
+        }
+        await updateCredentials(services.secureStorage, () => ({ session }));
+        await dispatch(openStoredSession());
+    });
+}
+
+/** Resets the state synchronously, so that no edit or response can follow the wipe. */
+export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const session = selectSession(getState());
+        if (session) {
+            dispatch(resetAccountState(reason));
+            await dispatch(runSessionTask(storeSessionEnd(session, reason)));
+        }
     };
 }

@@ -28,14 +28,18 @@ function subscribeToChanges(token: string): AppThunk<() => void> {
 export function watchLiveChanges(): AppThunk<() => void> {
     return (dispatch, getState) => {
         let closeSocket: (() => void) | null = null;
+
+        function reopenSocket(): void {
+            const token = selectSocketToken(getState());
+            closeSocket?.();
+            closeSocket = token === null ? null : dispatch(subscribeToChanges(token));
+        }
+
+        reopenSocket();
         const unsubscribe = dispatch(
             addAppListener({
                 predicate: (_action, state, previousState) => selectSocketToken(state) !== selectSocketToken(previousState),
-                effect: () => {
-                    const token = selectSocketToken(getState());
-                    closeSocket?.();
-                    closeSocket = token === null ? null : dispatch(subscribeToChanges(token));
-                },
+                effect: reopenSocket,
             })
         );
         return () => {

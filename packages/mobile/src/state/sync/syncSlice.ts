@@ -8,7 +8,6 @@ export type SyncFailure = 'unreachable' | 'invalidResponse' | 'rateLimited' | 's
 
 interface SyncState {
     checkpoint: SyncCheckpoint;
-    isSyncing: boolean;
     failure: SyncFailure | null;
     consecutiveFailureCount: number;
     corruptRecordCount: number;
@@ -16,7 +15,6 @@ interface SyncState {
 
 const initialState: SyncState = {
     checkpoint: INITIAL_CHECKPOINT,
-    isSyncing: false,
     failure: null,
     consecutiveFailureCount: 0,
     corruptRecordCount: 0,
@@ -26,19 +24,14 @@ const syncSlice = createSlice({
     name: 'sync',
     initialState,
     reducers: {
-        syncStarted(state) {
-            state.isSyncing = true;
-        },
         checkpointChanged(state, action: PayloadAction<SyncCheckpoint>) {
             state.checkpoint = action.payload;
         },
         syncSucceeded(state) {
-            state.isSyncing = false;
             state.failure = null;
             state.consecutiveFailureCount = 0;
         },
         syncFailed(state, action: PayloadAction<{ failure: SyncFailure; retryAfterMs: number }>) {
-            state.isSyncing = false;
             state.failure = action.payload.failure;
             state.consecutiveFailureCount += 1;
         },
@@ -55,5 +48,5 @@ const syncSlice = createSlice({
     },
 });
 
-export const { syncStarted, checkpointChanged, syncSucceeded, syncFailed, corruptionDismissed } = syncSlice.actions;
+export const { checkpointChanged, syncSucceeded, syncFailed, corruptionDismissed } = syncSlice.actions;
 export const syncReducer = syncSlice.reducer;

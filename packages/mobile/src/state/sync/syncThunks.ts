@@ -13,11 +13,10 @@ import { getCheckpointKey } from '../storageKeys';
 import type { AppThunk } from '../types';
 import { getRetryAfterMs, putSync, toSyncFailure } from './api/syncApi';
 import { selectCheckpoint } from './syncSelectors';
-import { checkpointChanged, syncFailed, syncStarted, syncSucceeded } from './syncSlice';
+import { checkpointChanged, syncFailed, syncSucceeded } from './syncSlice';
 
-function updateCheckpoint(session: Session, changes: Partial<SyncCheckpoint>): AppThunk {
-    return (dispatch, getState, { storageWriter }) => {
-        const checkpoint = { ...selectCheckpoint(getState()), ...changes };
+function writeCheckpoint(session: Session, checkpoint: SyncCheckpoint): AppThunk {
+    return (dispatch, _getState, { storageWriter }) => {
         storageWriter.setCheckpoint(getCheckpointKey(session.accountId), checkpoint);
         dispatch(checkpointChanged(checkpoint));
         void dispatch(flushStorage());
@@ -26,16 +25,23 @@ function updateCheckpoint(session: Session, changes: Partial<SyncCheckpoint>): A
 
 /** Returns whether the pull is complete. */
 function applyResponse(session: Session, batch: LocalRecord[], response: SyncResponse): AppThunk<boolean> {
-    return (dispatch, getState) => {
-        const { epoch, cursor } = selectCheckpoint(getState());
+    return (dispatch, getState, { services }) => {
+        const { epoch, cursor, lastSyncedAt } = selectCheckpoint(getState());
         // A cursor that moves back reveals a restored backup whose epoch the operator did not change.
         const isNewHistory = response.epoch !== epoch || response.cursor < cursor;
         const tables = getState().records;
         dispatch(writeRecords(isNewHistory ? requeueRecords(tables) : acknowledgeRecords(tables, batch, response)));
         dispatch(writeRecords(mergeServerRecords(getState().records, response)));
         const isCursorStale = isNewHistory && cursor > 0;
-        dispatch(updateCheckpoint(session, { epoch: response.epoch, cursor: isCursorStale ? 0 : response.cursor }));
-        return !isCursorStale && !response.hasMore;
+        const isPullComplete = !isCursorStale && !response.hasMore;
+        dispatch(
+            writeCheckpoint(session, {
+                epoch: response.epoch,
+                cursor: isCursorStale ? 0 : response.cursor,
+                lastSyncedAt: isPullComplete ? services.clock.getTime() : lastSyncedAt,
+            })
+        );
+        return isPullComplete;
     };
 }
 
@@ -49,9 +55,8 @@ function addMissingEntries(): AppThunk {
 }
 
 function syncAccount(session: Session): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { httpClient, services }) => {
+    return async (dispatch, getState, { httpClient }) => {
         const hasSessionEnded = () => selectSession(getState()) !== session;
-        dispatch(syncStarted());
         try {
             let isPullComplete = false;
             while (!isPullComplete || selectPendingRecords(getState()).length > 0) {
@@ -65,7 +70,6 @@ function syncAccount(session: Session): AppThunk<Promise<void>> {
                     dispatch(addMissingEntries());
                 }
             }
-            dispatch(updateCheckpoint(session, { lastSyncedAt: services.clock.getTime() }));
             dispatch(syncSucceeded());
         } catch (error) {
             if (!hasSessionEnded()) {

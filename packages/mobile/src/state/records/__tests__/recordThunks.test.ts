@@ -101,7 +101,8 @@ describe('ensurePipelineEntry', () => {
     });
 
     it('stamps the entry of a removed school one after its tombstone', () => {
-        phone.dispatch(ensurePipelineEntry(ANGELO_STATE));
+        phone.dispatch(saveRecord('pipelineEntries', buildPipelineEntry()));
+        jest.advanceTimersByTime(10);
         phone.dispatch(deleteRecord('pipelineEntries', getPipelineEntryId(ANGELO_STATE)));
 
         phone.dispatch(ensurePipelineEntry(ANGELO_STATE));

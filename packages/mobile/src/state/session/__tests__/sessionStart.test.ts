@@ -2,9 +2,9 @@ import { saveRecord } from '@/state/records/recordThunks';
 import type { FakeApi } from '@dev/fakeApi/createFakeApi';
 import { buildProfile } from '@test/builders';
 import { startFakeServer } from '@test/fakeServer';
-import { launchPhone, launchSignedInPhone, OWNER_EMAIL, settleApp, type TestPhone } from '@test/testPhone';
+import { launchPhone, launchSignedInPhone, OTHER_EMAIL, OWNER_EMAIL, settleApp, type TestPhone } from '@test/testPhone';
 
-import { restoreSession } from '../sessionLifecycle';
+import { restoreSession, startSession } from '../sessionLifecycle';
 import { selectAccountEmail, selectSessionPhase } from '../sessionSelectors';
 import { requestSignInEmail, signInWithCode } from '../sessionThunks';
 
@@ -42,6 +42,14 @@ describe('signing in', () => {
         const { token } = await phone.signIn();
 
         expect([...phone.services.storage.values].join()).not.toContain(token);
+    });
+
+    it('leaves one valid session after two concurrent sign-ins', async () => {
+        void phone.dispatch(startSession(api.createSession(OTHER_EMAIL)));
+
+        await phone.signIn();
+
+        expect([...api.database.sessions.values()]).toMatchObject([{ email: phone.select(selectAccountEmail) }]);
     });
 
     it('leads a new account to onboarding', async () => {

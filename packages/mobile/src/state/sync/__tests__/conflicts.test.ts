@@ -113,6 +113,17 @@ describe('blank pipeline entries', () => {
         expect(phoneB.select(selectPipelineEntries)).toMatchObject([{ notes: 'Great facilities' }]);
     });
 
+    it('can be undone offline without deleting an entry with notes from another phone', async () => {
+        await phoneB.setOnline(false);
+        phoneA.dispatch(saveRecord('pipelineEntries', entry));
+        await settleApp();
+
+        phoneB.dispatch(applyRecordChanges(phoneB.dispatch(ensurePipelineEntry(ANGELO_STATE))));
+        await phoneB.setOnline(true);
+
+        expect(phoneB.select(selectPipelineEntries)).toMatchObject([{ notes: 'Great facilities' }]);
+    });
+
     it('bring back a removed school for which another phone logged a contact', async () => {
         phoneA.dispatch(saveRecord('pipelineEntries', entry));
         await syncAndDisconnectBoth();

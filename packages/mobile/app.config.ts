@@ -28,6 +28,8 @@ const config: ExpoConfig = {
     },
     android: {
         package: applicationId,
+        // Expo push reaches Android through Firebase Cloud Messaging.
+        googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
         adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
         // A backup would keep a copy of the player's records after sign-out or account deletion.
         allowBackup: false,

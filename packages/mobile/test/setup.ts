@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { ScrollView } from 'react-native';
+
 import { DEFAULT_TIME_ZONE, setTimeZone } from './timeZone';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
@@ -17,6 +19,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 40 }),
 }));
+
+// Reanimated warns about a scroll view without a native tag, which React Native's mock does not provide.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 setTimeZone(DEFAULT_TIME_ZONE);
 afterEach(() => setTimeZone(DEFAULT_TIME_ZONE));

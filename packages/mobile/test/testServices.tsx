@@ -58,6 +58,7 @@ export function createTestServices(api: FakeApi) {
         secureStorage: createMemoryStorage(),
         network: createTestNetwork(),
         appState,
+        appearance: { setThemeMode: jest.fn() },
         clock: { getTime: () => Date.now() },
         createUuid: () => randomUUID(),
         mail: { isAvailable: jest.fn().mockResolvedValue(true), composeMessage: jest.fn().mockResolvedValue('unknown') },

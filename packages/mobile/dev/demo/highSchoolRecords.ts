@@ -71,7 +71,7 @@ function buildSentIntroduction(gradYear: number, sentOn: CalendarDate): Draft {
 
 function buildDemoLogs(today: CalendarDate, introductionId: string): ContactLog[] {
     const buildLog = (programId: string, daysAgo: number, fields: Partial<ContactLog>) =>
-        buildContactLog({ programId, date: addCalendarDays(today, -daysAgo), coachName: 'Pat Example', ...fields });
+        buildContactLog({ programId, date: addCalendarDays(today, -daysAgo), ...fields });
     return [
         buildLog(ANGELO_STATE, 2, { type: 'phone', notes: 'Wants to see my spring schedule. Call back after the first start.' }),
         buildLog(ANGELO_STATE, 20, { type: 'visit', notes: 'Toured the field and the dorms. Offer made over lunch.' }),

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/types';
 
+import { createBrowserAppearance } from './appearance';
 import { browserAppleAuth } from './appleAuth';
 import { browserDatePicker } from './datePicker';
 import { createExternalAppStandIns } from './externalApps';
@@ -13,6 +14,7 @@ import { browserSharing } from './sharing';
 export function createBrowserStandIns(apiBaseUrl: string): Partial<Services> {
     return {
         ...createExternalAppStandIns(),
+        appearance: createBrowserAppearance(),
         appleAuth: browserAppleAuth,
         datePicker: browserDatePicker,
         mail: browserMail,

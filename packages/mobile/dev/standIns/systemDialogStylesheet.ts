@@ -2,7 +2,7 @@ export const SYSTEM_DIALOG_STYLESHEET = `
 .system-dialog[open] {
     display: flex; flex-direction: column; box-sizing: border-box;
     width: 560px; max-width: calc(100vw - 16px); max-height: calc(100vh - 96px); padding: 0; border: 0; border-radius: 16px;
-    color-scheme: light dark; font: 15px/1.45 Inter_400Regular, system-ui, sans-serif; overflow-wrap: anywhere;
+    font: 15px/1.45 Inter_400Regular, system-ui, sans-serif; overflow-wrap: anywhere;
 }
 .system-dialog::backdrop { background: rgb(0 0 0 / 55%); }
 .system-dialog header { display: flex; align-items: baseline; justify-content: space-between; gap: 12px; padding: 16px 16px 8px; outline: 0; }

@@ -9,7 +9,7 @@ export type ProgramDetail = components['schemas']['ProgramDetail'];
 export type StaffMember = components['schemas']['StaffMember'];
 export type ProgramEvent = components['schemas']['Event'];
 
-export interface PublishedCost {
+interface PublishedCost {
     amountUsd: number;
     /** "In-state cost", "Out-of-state cost", or "Yearly cost" if residency does not change it. */
     label: string;

@@ -30,6 +30,11 @@ export interface AppStateService {
     subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+export interface AppearanceService {
+    /** Applies to the system's own views: pickers, the keyboard and the mail and share sheets. */
+    setThemeMode(themeMode: 'system' | 'light' | 'dark'): void;
+}
+
 export interface Clock {
     /** Returns UTC milliseconds. */
     getTime(): number;
@@ -129,6 +134,7 @@ export interface Services {
     secureStorage: SecureStorage;
     network: NetworkService;
     appState: AppStateService;
+    appearance: AppearanceService;
     clock: Clock;
     createUuid(): string;
     openSocket(url: string, handlers: SocketHandlers): Socket;

@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { FormTextField } from '@/components/common/FormTextField';
+import { inputPresets } from '@/components/common/inputPresets';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { formatUsd } from '@/domain/money';
 import { formatDollarInput, offerAmountsSchema, type AmountMode } from '@/domain/offers/offerForm';
@@ -22,7 +23,7 @@ const AMOUNT_MODE_OPTIONS: { value: AmountMode; label: string }[] = [
 ];
 
 const AMOUNT_HELP = 'Scholarships and grants only. Leave out loans and NIL.';
-const DOLLAR_INPUT_PROPS = { prefix: '$', inputMode: 'decimal' } as const;
+const DOLLAR_INPUT_PROPS = { ...inputPresets.decimal, prefix: '$' };
 
 interface OfferAmountFieldsProps {
     form: OfferForm;
@@ -74,7 +75,7 @@ export function OfferAmountFields({ form: { control, setValue, clearErrors }, pr
                     name="amounts.percent"
                     label="Percent"
                     suffix="%"
-                    inputMode="decimal"
+                    {...inputPresets.decimal}
                     helperText={AMOUNT_HELP}
                 />
             )}

@@ -8,8 +8,13 @@ import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
 import { PipelineMonogram } from '@/components/pipeline/PipelineMonogram';
 import { formatUsd } from '@/domain/money';
+import { formatNetCost } from '@/domain/offers/amounts';
+import { describeDeadline } from '@/domain/offers/deadline';
 import type { OfferListing } from '@/domain/offers/listings';
 import { SCHOLARSHIP_TYPE_LABELS } from '@/domain/offers/scholarshipTypes';
+import { OFFER_STATUS_LABELS } from '@/domain/offers/status';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectToday } from '@/state/device/deviceSelectors';
 import { radius, sizes, spacing } from '@/styles/tokens';
 
 import { OfferBadges } from './OfferBadges';
@@ -24,12 +29,15 @@ interface OfferCardProps {
 
 export function OfferCard({ listing, isSelected = false, onToggleSelection }: OfferCardProps) {
     const router = useRouter();
-    const { offer, school } = listing;
+    const today = useAppSelector(selectToday);
+    const { offer, school, status } = listing;
     const typeLabel = SCHOLARSHIP_TYPE_LABELS[offer.scholarshipType];
     const description = `${school.name} offer, ${typeLabel}, ${formatUsd(offer.amountPerYearUsd)} per year`;
+    const statusText = status === 'open' ? describeDeadline(offer.deadline, today) : OFFER_STATUS_LABELS[status];
+    const cardLabel = `${description}, net cost ${formatNetCost(offer)}, ${statusText}`;
     return (
         <View>
-            <Card aria-label={description} isSelected={isSelected} onPress={() => router.push(`/offer/${offer.id}`)}>
+            <Card aria-label={cardLabel} isSelected={isSelected} onPress={() => router.push(`/offer/${offer.id}`)}>
                 <Row gap="md" style={styles.heading}>
                     <PipelineMonogram school={school} />
                     <View style={styles.names}>

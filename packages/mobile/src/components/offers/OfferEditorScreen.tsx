@@ -8,6 +8,7 @@ import { FormScreen } from '@/components/common/FormScreen';
 import { FormSelectField } from '@/components/common/FormSelectField';
 import { FormSwitchRow } from '@/components/common/FormSwitchRow';
 import { FormTextField } from '@/components/common/FormTextField';
+import { inputPresets } from '@/components/common/inputPresets';
 import { ListGroup } from '@/components/common/ListGroup';
 import { Notice } from '@/components/common/Notice';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -99,7 +100,7 @@ export function OfferEditorScreen({ offer, initialProgramId }: OfferEditorScreen
             <OfferAmountFields form={form} program={program} />
             <SectionHeader title="Terms" />
             <FormDateField control={control} name="deadline" label="Deadline" placeholder="No deadline" />
-            <FormTextField control={control} name="guaranteedYears" label="Years guaranteed" inputMode="numeric" />
+            <FormTextField control={control} name="guaranteedYears" label="Years guaranteed" {...inputPresets.integer} />
             <ListGroup>
                 <FormSwitchRow control={control} name="rosterGuarantee" title="Roster spot guaranteed" />
                 <FormSwitchRow control={control} name="isWritten" title="In writing" />

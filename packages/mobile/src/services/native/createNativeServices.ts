@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../types';
+import { nativeAppearance } from './appearance';
 import { nativeAppleAuth } from './appleAuth';
 import { nativeAppState } from './appState';
 import { nativeClipboard } from './clipboard';
@@ -24,6 +25,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
         secureStorage: nativeSecureStorage,
         network: createNativeNetwork(apiBaseUrl),
         appState: nativeAppState,
+        appearance: nativeAppearance,
         clock: { getTime: () => Date.now() },
         createUuid: randomUUID,
         openSocket: openWebSocket,

@@ -7,7 +7,8 @@ export function createNativeNetwork(apiBaseUrl: string): NetworkService {
     configure({
         reachabilityUrl: `${apiBaseUrl}/health`,
         reachabilityMethod: 'GET',
-        reachabilityTest: (response) => Promise.resolve(response.ok),
+        // Any answer proves a connection. A 5xx is reported as a server failure by the request that meets it.
+        reachabilityTest: () => Promise.resolve(true),
         useNativeReachability: false,
     });
 

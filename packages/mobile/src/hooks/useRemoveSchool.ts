@@ -1,5 +1,5 @@
-import { describeRemoval } from '@/domain/pipeline/schoolText';
 import type { PipelineSchool } from '@/domain/pipeline/schools';
+import { describeRemoval } from '@/domain/pipeline/schoolText';
 import { removeSchool } from '@/state/pipeline/pipelineThunks';
 
 import { useAppDispatch } from './useAppStore';

@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { CONTACT_ICONS } from '@/components/program/contactIcons';
 import type { CalendarDate } from '@/domain/dates';
-import { describeLastContact, formatLastContactDate } from '@/domain/pipeline/schoolText';
 import type { PipelineSchool } from '@/domain/pipeline/schools';
+import { describeLastContact, formatLastContactDate } from '@/domain/pipeline/schoolText';
 
 /** In a narrower window the words "Last contact" would wrap the line, so only the icon labels the date. */
 const MIN_WIDTH_FOR_LABEL = 375;

@@ -55,7 +55,7 @@ export function useUpNextActions() {
                 <LogContactSheet
                     title="Log your reply"
                     programId={replySheet.target.programId}
-                    initialLog={{ type: replySheet.target.type }}
+                    initialValues={{ type: replySheet.target.type }}
                     {...replySheet.sheetProps}
                 />
             )}

@@ -31,7 +31,7 @@ export function ActivityTab({ programId, onLogContact }: ActivityTabProps) {
     );
 
     const listActions = (log: ContactLog): SheetAction[] => [
-        { label: 'Edit contact', icon: 'pencil-outline', onPress: () => onLogContact({ title: 'Edit contact', initialLog: log }) },
+        { label: 'Edit contact', icon: 'pencil-outline', onPress: () => onLogContact({ title: 'Edit contact', editedLog: log }) },
         {
             label: 'Delete contact',
             icon: 'trash-can-outline',

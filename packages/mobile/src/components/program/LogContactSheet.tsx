@@ -14,11 +14,10 @@ import { useProgram } from '@/hooks/useProgram';
 import { useServices } from '@/hooks/useServices';
 import { useSheetForm } from '@/hooks/useSheetForm';
 import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
-import { logContact } from '@/state/contacts/contactThunks';
+import { editContact, logContact } from '@/state/contacts/contactThunks';
 import { selectToday } from '@/state/device/deviceSelectors';
 import { rememberProgram } from '@/state/directory/directoryThunks';
 import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
-import { updateRecord } from '@/state/records/recordThunks';
 
 import { ContactCoachField } from './ContactCoachField';
 import { ContactDateField } from './ContactDateField';
@@ -31,8 +30,9 @@ const DIRECTION_OPTIONS = [
 
 export interface LogContactRequest {
     title?: string;
-    /** Overrides the defaults. With an `id`, the sheet edits that log. */
-    initialLog?: Partial<ContactLog>;
+    /** Overrides the defaults of a new log. */
+    initialValues?: Partial<ContactLog>;
+    editedLog?: ContactLog;
 }
 
 interface LogContactSheetProps extends LogContactRequest {
@@ -41,23 +41,30 @@ interface LogContactSheetProps extends LogContactRequest {
     onDismiss: () => void;
 }
 
-function useDefaultValues(programId: string, initialLog: Partial<ContactLog>): ContactLogValues {
+function useDefaultValues(programId: string, initialValues: Partial<ContactLog>): ContactLogValues {
     const today = useAppSelector(selectToday);
     const latestLog = useAppSelector((state) => selectPipelineSchool(state, programId)?.latestLog);
     const coaches = useCoaches(programId);
     const defaultCoach = coaches.find((coach) => latestLog && coach.id === getCoachId(latestLog)) ?? coaches[0] ?? null;
-    const { staffId, customStaffId, coachName } = { ...toCoachReference(defaultCoach), ...initialLog };
-    const { type = 'phone', direction = 'outbound', date = today, notes = '' } = initialLog;
+    const { staffId, customStaffId, coachName } = { ...toCoachReference(defaultCoach), ...initialValues };
+    const { type = 'phone', direction = 'outbound', date = today, notes = '' } = initialValues;
     return { type, direction, date, notes, coach: { staffId, customStaffId, coachName } };
 }
 
-export function LogContactSheet({ isVisible, programId, title = 'Log contact', initialLog = {}, onDismiss }: LogContactSheetProps) {
+export function LogContactSheet({
+    isVisible,
+    programId,
+    title = 'Log contact',
+    initialValues = {},
+    editedLog,
+    onDismiss,
+}: LogContactSheetProps) {
     const dispatch = useAppDispatch();
     const showUndo = useUndoSnackbar();
     const { haptics } = useServices();
     const { program } = useProgram(programId);
     const coaches = useCoaches(programId);
-    const defaultValues = useDefaultValues(programId, initialLog);
+    const defaultValues = useDefaultValues(programId, editedLog ?? initialValues);
     const { control, formState, handleSubmit } = useSheetForm({
         isVisible,
         resolver: zodResolver(contactLogSchema),
@@ -69,8 +76,8 @@ export function LogContactSheet({ isVisible, programId, title = 'Log contact', i
     const { field: coachField } = useController({ control, name: 'coach' });
 
     const handleSave = handleSubmit(({ coach, ...values }) => {
-        if (initialLog.id) {
-            showUndo('Contact updated', dispatch(updateRecord('contactLogs', initialLog.id, { ...values, ...coach })));
+        if (editedLog) {
+            showUndo('Contact updated', dispatch(editContact({ ...editedLog, ...values, ...coach })));
         } else {
             if (program) {
                 dispatch(rememberProgram(program));

@@ -28,7 +28,7 @@ export function usePhoneContact(onLogContact: (request: LogContactRequest) => vo
     return async (type: keyof typeof PHONE_CONTACTS, coach: Coach) => {
         const { scheme, noun } = PHONE_CONTACTS[type];
         if (await links.openUrl(buildPhoneUrl(scheme, coach.phone))) {
-            pendingRequestRef.current = { title: `Log this ${noun}?`, initialLog: { type, ...toCoachReference(coach) } };
+            pendingRequestRef.current = { title: `Log this ${noun}?`, initialValues: { type, ...toCoachReference(coach) } };
         } else {
             showSnackbar(`The ${noun} didn’t start.`, { label: 'Copy number', onPress: () => clipboard.copyText(coach.phone) });
         }

@@ -27,3 +27,8 @@ export function logContact(fields: NewContactLog): AppThunk<RecordChange[]> {
         return [...inverseLogChanges, ...inverseEntryChanges];
     };
 }
+
+/** Also restores `log` and its school if another device deleted them while the sheet was open. */
+export function editContact(log: ContactLog): AppThunk<RecordChange[]> {
+    return (dispatch) => [...dispatch(ensurePipelineEntry(log.programId)), ...dispatch(saveRecord('contactLogs', log))];
+}

@@ -10,14 +10,13 @@ import {
     UT_TYLER,
     WEST_TEXAS_AM,
 } from '@test/builders';
+import { getButton } from '@test/queries';
 import { advanceTime, launchApp, renderApp } from '@test/renderApp';
 
 const route = '/pipeline';
 const pipelineEntries = [ANGELO_STATE, UT_TYLER, WEST_TEXAS_AM].map((programId, index) =>
     buildPipelineEntry({ programId, priority: (index + 1) * 1024 })
 );
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 function listCardNames(stageLabel: string): string[] {
     const menuButtons = within(screen.getByLabelText(stageLabel)).queryAllByRole('button', { name: /^Options for / });

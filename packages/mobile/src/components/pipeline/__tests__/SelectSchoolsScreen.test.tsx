@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ANGELO_STATE, buildPipelineEntry, LUBBOCK_CHRISTIAN, UT_TYLER, WEST_TEXAS_AM } from '@test/builders';
+import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
 
 const D2_PROGRAM_IDS = [ANGELO_STATE, UT_TYLER, WEST_TEXAS_AM, LUBBOCK_CHRISTIAN];
@@ -8,7 +9,6 @@ const pipelineEntries = [...D2_PROGRAM_IDS, 'cisco-college-tx'].map((programId, 
     buildPipelineEntry({ programId, priority })
 );
 
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
 
 async function openSelection() {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { selectUnreadAlerts } from '@/state/alerts/alertSelectors';
 import { buildAlert } from '@test/alerts';
 import { ANGELO_STATE, buildContactLog, buildCustomStaffMember, buildOffer, buildPipelineEntry, UT_TYLER } from '@test/builders';
+import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
 
 const route = '/pipeline';
@@ -10,8 +11,6 @@ const coach = buildCustomStaffMember({ email: 'last.coach@example.edu' });
 const records = { pipelineEntries: [buildPipelineEntry()], customStaffMembers: [coach] };
 const unansweredLog = buildContactLog({ direction: 'outbound', date: '2026-12-25', customStaffId: coach.id });
 const inboundLog = buildContactLog({ direction: 'inbound', date: '2027-01-08', customStaffId: coach.id });
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 describe('Up next on Pipeline', () => {
     it('takes a follow-up to the mail composer in two taps', async () => {

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { ContactLog, Draft } from '@/domain/records';
 import { selectContactLogs } from '@/state/records/recordSelectors';
+import { deleteRecord } from '@/state/records/recordThunks';
 import { ANGELO_STATE, buildContactLog, buildDraft, buildPipelineEntry, buildStaffMember } from '@test/builders';
+import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 function renderActivity(contactLogs: ContactLog[], drafts: Draft[] = []) {
     const records = { pipelineEntries: [buildPipelineEntry()], contactLogs, drafts };
@@ -43,6 +43,19 @@ describe('Activity', () => {
         await user.press(getButton('Save contact'));
 
         expect(selectContactLogs(store.getState())).toEqual([{ ...log, notes: 'Sent video', updatedAt: expect.any(Number) }]);
+    });
+
+    it('saves an edit of a log that was deleted while the sheet was open', async () => {
+        const log = buildContactLog();
+        const { user, store } = await renderActivity([log]);
+        await user.press(getButton(/^Options for/));
+        await user.press(getButton('Edit contact'));
+        await user.paste(screen.getByLabelText('Notes'), 'Sent video');
+
+        await act(async () => store.dispatch(deleteRecord('contactLogs', log.id)));
+        await user.press(getButton('Save contact'));
+
+        expect(selectContactLogs(store.getState())).toMatchObject([{ id: log.id, notes: 'Sent video' }]);
     });
 
     it('returns the school to researching when its only log is deleted', async () => {

@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectContactLogs } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildContactLog, buildCustomStaffMember, buildPipelineEntry } from '@test/builders';
+import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { setTimeZone } from '@test/timeZone';
 
-const getButton = (name: string) => screen.getByRole('button', { name });
 const getRadio = (name: string) => screen.getByRole('radio', { name });
 
 async function openSheet(options: Parameters<typeof renderApp>[0] = {}) {

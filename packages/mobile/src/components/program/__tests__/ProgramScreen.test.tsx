@@ -2,13 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { selectContactLogs, selectOffers, selectPipelineEntries } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildContactLog, buildOffer, buildPipelineEntry, buildProfile } from '@test/builders';
+import { getButton } from '@test/queries';
 import { advanceTime, launchApp, renderApp } from '@test/renderApp';
 
 const route = `/program/${ANGELO_STATE}`;
 const pipelineEntries = [buildPipelineEntry()];
 const recordsWithOffer = { pipelineEntries, contactLogs: [buildContactLog()], offers: [buildOffer()] };
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 describe('School Detail', () => {
     it.each([

@@ -11,14 +11,13 @@ import {
     buildProgram,
     buildStaffMember,
 } from '@test/builders';
+import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
 import type { TestServices } from '@test/testServices';
 
 const route = `/program/${ANGELO_STATE}`;
 const customCoach = buildCustomStaffMember({ name: 'Jordan Custom' });
 const records = { pipelineEntries: [buildPipelineEntry()], customStaffMembers: [customCoach] };
-
-const getButton = (name: string) => screen.getByRole('button', { name });
 
 async function leaveAndReturn({ appState }: TestServices) {
     await act(async () => appState.setForeground(false));

@@ -1,8 +1,7 @@
+import type { ContactLog } from '@/domain/records';
 import { buildContactLog, buildPipelineEntry, buildProfile, buildProgram } from '@test/builders';
 import { buildSchools } from '@test/pipelineSchools';
 import { setTimeZone } from '@test/timeZone';
-
-import type { ContactLog } from '@/domain/records';
 
 import { getFollowUpDate } from '../followUps';
 

@@ -1,7 +1,7 @@
-import { buildPipelineEntry } from '@test/builders';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { PipelineEntry } from '@/domain/records';
+import { buildPipelineEntry } from '@test/builders';
 
 import { calculatePriorityUpdates, compareEntries } from '../priorities';
 

@@ -13,13 +13,6 @@ export const codeFormSchema = z.object({
         .length(SIGN_IN_CODE_LENGTH, `The code has ${SIGN_IN_CODE_LENGTH} characters.`),
 });
 
-export const signInLinkSchema = z.object({
-    email: z
-        .string()
-        // On a phone, expo-router decodes a deep link's query twice, which turns the "+" of an address into a space.
-        .overwrite((email) => email.replaceAll(' ', '+').toLowerCase())
-        .pipe(z.email()),
-    token: z.string().min(1),
-});
+export const signInLinkSchema = z.object({ email: z.email().toLowerCase(), token: z.string().min(1) });
 
 export type SignInLink = z.output<typeof signInLinkSchema>;

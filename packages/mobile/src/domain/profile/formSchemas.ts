@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { POSITIONS } from './choices';
+import type { ProfileFields } from './fields';
+import { INCHES_PER_FOOT } from './format';
 import {
     createNumberSchema,
     emailSchema,
@@ -9,9 +12,6 @@ import {
     textSchema,
     urlSchema,
 } from '../validation/fieldSchemas';
-import { POSITIONS } from './choices';
-import type { ProfileFields } from './fields';
-import { INCHES_PER_FOOT } from './format';
 
 const firstNameSchema = requireValue(textSchema, 'Enter your first name.');
 const lastNameSchema = requireValue(textSchema, 'Enter your last name.');

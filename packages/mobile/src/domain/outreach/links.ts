@@ -1,6 +1,6 @@
 import { LinkifyIt } from 'linkify-it';
 
-import { findRanges, type TextRange } from './textRanges';
+import type { TextRange } from './textRanges';
 
 export interface Link extends TextRange {
     url: string;
@@ -19,10 +19,10 @@ export function findLinks(text: string): Link[] {
         .map(({ schema, raw, index, lastIndex }) => ({ start: index, end: lastIndex, url: schema ? raw : `https://${raw}` }));
 }
 
-/** Finds text that starts like a URL but that `findLinks` rejects, such as `https://youtube`. */
+/** Finds text that starts like a URL, but that `findLinks` rejects (`https://youtube`) or cuts short (`https://example.com/a(b`). */
 export function findMalformedUrls(text: string): string[] {
-    const links = findLinks(text);
-    return findRanges(text, /https?:\/\S*/gi)
-        .filter(({ start }) => !links.some((link) => link.start <= start && start < link.end))
-        .map(({ start, end }) => text.slice(start, end));
+    return (text.match(/\b\w*https?:\/\S*/gi) ?? []).filter((candidate) => {
+        const [link] = findLinks(candidate);
+        return link === undefined || /\w/.test(candidate.slice(link.end));
+    });
 }

@@ -148,6 +148,19 @@ describe('the recipient', () => {
         expect(getPreviewBody()).toHaveTextContent(/^Coach Last,/);
     });
 
+    it('loads on Retry after the staff list failed to load', async () => {
+        const handleRequest = jest.fn().mockReturnValue('networkError');
+        await renderApp({
+            route: FOLLOW_UP_ROUTE,
+            beforeLaunch: ({ api }) => api.overrideEndpoint('GET /programs/{id}', handleRequest),
+        });
+        handleRequest.mockImplementation((handleNormally) => handleNormally());
+
+        await pressButton('Retry');
+
+        expect(screen.getByText('To ssample@example.edu')).toBeOnTheScreen();
+    });
+
     it('can be added on the spot at a school with no staff', async () => {
         await renderComposeForProgram({ staff: [] });
 
@@ -157,6 +170,14 @@ describe('the recipient', () => {
         await pressButton('Save coach');
 
         expect(getPreviewBody()).toHaveTextContent(/^Coach Van Sample,/);
+    });
+});
+
+describe('portal mode', () => {
+    it('shows the portal fields', async () => {
+        await renderComposeForProgram({}, buildProfile({ mode: 'portal', currentCollege: 'Example College', eligibilityYears: 0 }));
+
+        expect(screen.getByText('Example College · 0 years left')).toBeOnTheScreen();
     });
 });
 

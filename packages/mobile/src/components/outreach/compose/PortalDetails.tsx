@@ -1,24 +1,19 @@
 import { useRouter } from 'expo-router';
 
 import { Notice } from '@/components/common/Notice';
-import { joinFacts } from '@/domain/text';
+import { formatCalendarDate } from '@/domain/dates';
+import type { Profile } from '@/domain/records';
+import { formatCount, joinFacts } from '@/domain/text';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectPreviewValues } from '@/state/outreach/outreachSelectors';
 import { selectProfile } from '@/state/records/recordSelectors';
 
-/** Shows a transfer the portal fields that his messages draw on. Renders nothing in high-school mode. */
+/** Shows the portal fields that transfer templates use. Renders nothing in high-school mode. */
 export function PortalDetails() {
     const router = useRouter();
     const profile = useAppSelector(selectProfile);
-    const { eligibilityLeft, portalEntryDate, commitmentDeadline } = useAppSelector(selectPreviewValues);
     if (profile?.mode !== 'portal') return null;
 
-    const details = joinFacts([
-        profile.currentCollege,
-        eligibilityLeft ? `${eligibilityLeft} left` : null,
-        portalEntryDate ? `Portal entry ${portalEntryDate}` : null,
-        commitmentDeadline ? `Commit by ${commitmentDeadline}` : null,
-    ]);
+    const details = formatPortalDetails(profile);
     return (
         <Notice
             icon="swap-horizontal"
@@ -26,4 +21,13 @@ export function PortalDetails() {
             action={{ label: details ? 'Change' : 'Add', onPress: () => router.push('/profile/portal') }}
         />
     );
+}
+
+function formatPortalDetails({ currentCollege, eligibilityYears, portalEntryDate, commitmentDeadline }: Profile): string {
+    const collegeLine = joinFacts([currentCollege, eligibilityYears !== null && `${formatCount(eligibilityYears, 'year')} left`]);
+    const datesLine = joinFacts([
+        portalEntryDate && `Entry ${formatCalendarDate(portalEntryDate, 'MMM d')}`,
+        commitmentDeadline && `Commit by ${formatCalendarDate(commitmentDeadline, 'MMM d')}`,
+    ]);
+    return `${collegeLine}\n${datesLine}`.trim();
 }

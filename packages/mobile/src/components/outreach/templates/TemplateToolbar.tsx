@@ -16,7 +16,7 @@ export function TemplateToolbar({ cursor }: TemplateToolbarProps) {
     const [isPickerVisible, setIsPickerVisible] = useState(false);
     return (
         <>
-            {cursor.isOptionalRefused && (
+            {cursor.hasSelectionError && (
                 <AppText role="alert" variant="caption" color="warning" align="center">
                     Select a phrase that has a field in it and isn’t optional yet.
                 </AppText>

@@ -9,43 +9,50 @@ import type { TextRange } from '@/domain/outreach/textRanges';
 
 type TextFieldName = 'subject' | 'body';
 
-interface Cursor {
-    fieldName: TextFieldName;
-    selection: TextRange;
-    /** `edit`: the input has yet to move to `selection`. `refusedEdit`: the phrase at `selection` cannot be optional. */
-    source: 'input' | 'edit' | 'refusedEdit';
+interface FieldSelection {
+    range: TextRange;
+    /** True from a toolbar edit until the input reports its next selection. */
+    isControlled: boolean;
 }
 
-/** Tracks the selection in the subject and body inputs, and applies the toolbar's edits at it. */
+/** Tracks the selection in the subject and body inputs, and applies the toolbar's edits to the one that was focused last. */
 export function useTemplateCursor(form: UseFormReturn<TemplateFormValues>) {
     const [channel, subject, body] = useWatch({ control: form.control, name: ['channel', 'subject', 'body'] });
-    const [lastCursor, setLastCursor] = useState<Cursor | null>(null);
+    const [lastFocusedField, setLastFocusedField] = useState<TextFieldName>('body');
+    const [selections, setSelections] = useState<Partial<Record<TextFieldName, FieldSelection>>>({});
+    const [hasSelectionError, setHasSelectionError] = useState(false);
 
-    const endOfBody: Cursor = { fieldName: 'body', selection: { start: body.length, end: body.length }, source: 'input' };
-    const cursor = lastCursor && (lastCursor.fieldName === 'body' || channel === 'email') ? lastCursor : endOfBody;
-    const text = cursor.fieldName === 'body' ? body : subject;
+    const activeField = channel === 'email' ? lastFocusedField : 'body';
+    const text = activeField === 'body' ? body : subject;
+    const range = selections[activeField]?.range ?? { start: text.length, end: text.length };
+
+    const updateSelection = (fieldName: TextFieldName, selection: FieldSelection) => {
+        setSelections((previous) => ({ ...previous, [fieldName]: selection }));
+        setHasSelectionError(false);
+    };
 
     const applyEdit = ({ text: editedText, cursorIndex }: TextEdit) => {
-        form.setValue(cursor.fieldName, editedText, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
-        setLastCursor({ ...cursor, selection: { start: cursorIndex, end: cursorIndex }, source: 'edit' });
+        form.setValue(activeField, editedText, { shouldDirty: true, shouldValidate: true });
+        updateSelection(activeField, { range: { start: cursorIndex, end: cursorIndex }, isControlled: true });
     };
 
     const toggleOptional = () => {
-        const edit = toggleOptionalPhrase(text, cursor.selection);
+        const edit = toggleOptionalPhrase(text, range);
         if (edit) applyEdit(edit);
-        else setLastCursor({ ...cursor, source: 'refusedEdit' });
+        else setHasSelectionError(true);
     };
 
-    const getInputProps = (fieldName: TextFieldName): Pick<TextInputProps, 'selection' | 'onSelectionChange'> => ({
-        // A selection that stays controlled while the player types makes the caret jump on Android.
-        selection: cursor.source === 'edit' && cursor.fieldName === fieldName ? cursor.selection : undefined,
-        onSelectionChange: ({ nativeEvent }) => setLastCursor({ fieldName, selection: nativeEvent.selection, source: 'input' }),
+    const getInputProps = (fieldName: TextFieldName): Pick<TextInputProps, 'selection' | 'onSelectionChange' | 'onFocus'> => ({
+        // A selection that stays controlled lags behind typing, and moves the caret back.
+        selection: selections[fieldName]?.isControlled ? selections[fieldName].range : undefined,
+        onSelectionChange: ({ nativeEvent }) => updateSelection(fieldName, { range: nativeEvent.selection, isControlled: false }),
+        onFocus: () => setLastFocusedField(fieldName),
     });
 
     return {
-        isInOptionalPhrase: findEnclosingFragment(text, cursor.selection) !== null,
-        isOptionalRefused: cursor.source === 'refusedEdit',
-        insertField: (token: MergeToken) => applyEdit(insertToken(text, cursor.selection, token)),
+        isInOptionalPhrase: findEnclosingFragment(text, range) !== null,
+        hasSelectionError,
+        insertField: (token: MergeToken) => applyEdit(insertToken(text, range, token)),
         toggleOptional,
         getInputProps,
     };

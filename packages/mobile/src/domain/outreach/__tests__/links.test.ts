@@ -24,11 +24,14 @@ describe('findLinks', () => {
 });
 
 describe('findMalformedUrls', () => {
-    it.each(['https://', 'https://youtube', 'https:/example'])('finds %p', (url) => {
-        expect(findMalformedUrls(`Video: ${url} thanks`)).toEqual([url]);
-    });
+    it.each(['https://', 'https://youtube', 'https:/example', 'https://example.com/a(b', 'videohttps://example.com'])(
+        'finds %p',
+        (url) => {
+            expect(findMalformedUrls(`Video: ${url} thanks`)).toEqual([url]);
+        }
+    );
 
     it('accepts a link that has another URL in its query', () => {
-        expect(findMalformedUrls('https://example.com/?next=https://example.org/v')).toEqual([]);
+        expect(findMalformedUrls('(https://example.com/?next=https://example.org/v).')).toEqual([]);
     });
 });

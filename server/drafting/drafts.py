@@ -1,6 +1,8 @@
 import logging
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from dataclasses import replace
+from threading import BoundedSemaphore
 
 from django.db import connection
 from rest_framework import status
@@ -8,12 +10,16 @@ from rest_framework import status
 from accounts.models import User
 from core.errors import ApiError
 from drafting.fact_check import find_unsupported_claims, replace_unsupported_claims
-from drafting.generator import DraftGenerator, DraftText, GenerationError, load_generator
+from drafting.generator import DraftGenerator, DraftText, GenerationError, ModelUnavailableError, load_generator
 from drafting.prompt import Prompt
 from drafting.quota import reserve_draft
 from recruiting.choices import Channel
 
 logger = logging.getLogger(__name__)
+
+# Per process. Each generation holds an HTTP thread, and most of those must stay free for other endpoints.
+MAX_CONCURRENT_GENERATIONS = 64
+generation_semaphore = BoundedSemaphore(MAX_CONCURRENT_GENERATIONS)
 
 
 def create_draft(*, user: User, prompt: Prompt) -> DraftText:
@@ -29,10 +35,21 @@ def create_draft(*, user: User, prompt: Prompt) -> DraftText:
         # Returns the connection to the pool; otherwise slow generations would starve every other endpoint.
         connection.close()
         try:
-            return generate_checked_draft(generator, prompt)
+            with limit_concurrency():
+                return generate_checked_draft(generator, prompt)
         except GenerationError as error:
             logger.warning("Draft generation failed: %s", error)
             raise ApiError(status_code=error.status_code, code=error.code, message=str(error)) from error
+
+
+@contextmanager
+def limit_concurrency() -> Iterator[None]:
+    if not generation_semaphore.acquire(blocking=False):
+        raise ModelUnavailableError(f"{MAX_CONCURRENT_GENERATIONS} generations are already running")
+    try:
+        yield
+    finally:
+        generation_semaphore.release()
 
 
 def generate_checked_draft(generator: DraftGenerator, prompt: Prompt) -> DraftText:

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 from datetime import date
-from decimal import Decimal
+from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
 
 from recruiting.choices import Mode
@@ -144,7 +144,7 @@ def format_integer(value: int | None, *, unit: str = "") -> str:
 
 def format_decimal(value: Decimal | None) -> str:
     """Format `value` with one or two decimal places: 4.0, 6.8, 1.95."""
-    return "" if value is None else f"{value:.2f}".removesuffix("0")
+    return "" if value is None else str(value.quantize(Decimal("0.01"), ROUND_HALF_UP)).removesuffix("0")
 
 
 def format_height(total_inches: int | None) -> str:

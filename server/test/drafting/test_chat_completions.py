@@ -1,4 +1,5 @@
 import logging
+from threading import BoundedSemaphore
 
 import pytest
 
@@ -128,3 +129,15 @@ def test_programs_answers_while_more_generations_wait_than_pool_has_connections(
         model_server.resume_replies()
 
     assert (response.status_code, finished_count) == (200, 0)
+
+
+def test_generation_over_concurrency_limit_is_refused(owner, owner_client, model_server, monkeypatch):
+    monkeypatch.setattr("drafting.drafts.generation_semaphore", BoundedSemaphore(1))
+    model_server.pause_replies()
+
+    with start_draft_requests(owner, request_count=1):
+        model_server.wait_for_requests(1)
+        response = post_draft(owner_client)
+        model_server.resume_replies()
+
+    assert get_error(response) == (503, "draft_model_unavailable")

@@ -1,9 +1,6 @@
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing
 from datetime import timedelta
 
 import pytest
-from django.db import connection
 from django.test import override_settings
 from django.utils import timezone
 
@@ -12,6 +9,7 @@ from alerts.models import Device, Publication
 from alerts.tasks import send_pending_pushes
 from test.alerts.factories import PublicationFactory, create_recipient, create_recipient_tokens
 from test.alerts.push_server import build_request_error
+from test.concurrency import run_concurrently
 from test.json_server import JsonReply, refuse_connections
 
 SERVER_ERROR = build_request_error(500, "INTERNAL_SERVER_ERROR")
@@ -165,11 +163,6 @@ def test_token_of_another_project_does_not_block_batch(program, push_server):
 def test_concurrent_workers_send_each_push_once(program, push_server):
     tokens = create_recipient_tokens(program, recipient_count=101)
 
-    def run_worker(worker_index):
-        with closing(connection):
-            send_pending_pushes()
-
-    with ThreadPoolExecutor(4) as executor:
-        list(executor.map(run_worker, range(4)))
+    run_concurrently([send_pending_pushes] * 4)
 
     assert push_server.accepted_tokens == tokens

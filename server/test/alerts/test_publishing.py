@@ -1,20 +1,32 @@
 import asyncio
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing
+from unittest.mock import patch
 
 import pytest
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
-from django.db import connection
 from django.utils import timezone
+from django.utils.module_loading import import_string
+from kombu.exceptions import OperationalError
 
 from accounts.models import Session
 from alerts.publishing import publish_alerts
+from alerts.tasks import send_pending_pushes
+from config.celery import app as celery_app
 from core.limits import MAX_SAFE_INTEGER
 from live.notifications import get_group_name
 from test.alerts.factories import AlertFactory, DeviceFactory, create_recipient, create_recipient_tokens
+from test.concurrency import run_concurrently
 from test.directory.factories import ProgramFactory
 from test.recruiting.factories import PipelineEntryFactory
+
+
+async def receive_event(channel_name):
+    return await asyncio.wait_for(get_channel_layer().receive(channel_name), timeout=10)
+
+
+def run_periodic_tasks():
+    for entry in celery_app.conf.beat_schedule.values():
+        import_string(entry["task"])()
 
 
 def test_push_names_school_and_change(alert, push_server, publish_and_send):
@@ -93,14 +105,20 @@ def test_publishing_twice_sends_once(alert, push_server, publish_and_send):
 def test_concurrent_publishing_sends_once(alert, push_server):
     create_recipient(alert.program)
 
-    def publish_in_thread(alert_id):
-        with closing(connection):
-            return publish_alerts(alert_ids=[alert_id])
-
-    with ThreadPoolExecutor(4) as executor:
-        published_count = sum(executor.map(publish_in_thread, [alert.id] * 4))
+    published_count = sum(run_concurrently([lambda: publish_alerts(alert_ids=[alert.id])] * 4))
 
     assert (published_count, len(push_server.messages)) == (1, 1)
+
+
+def test_periodic_tasks_send_push_that_broker_outage_lost(alert, push_server, publish_and_send):
+    device = create_recipient(alert.program)
+    with patch.object(send_pending_pushes, "apply_async", side_effect=OperationalError):
+        publish_and_send(alert)
+    assert push_server.requests == []
+
+    run_periodic_tasks()
+
+    assert push_server.accepted_tokens == [device.push_token]
 
 
 def test_alerts_of_one_program_share_one_push(alert, push_server, publish_and_send):
@@ -150,7 +168,3 @@ def test_open_socket_is_notified(owner, alert, publish_and_send):
     publish_and_send(alert)
 
     assert async_to_sync(receive_event)("socket")["change"] == "alertsChanged"
-
-
-async def receive_event(channel_name):
-    return await asyncio.wait_for(get_channel_layer().receive(channel_name), timeout=10)

@@ -32,7 +32,7 @@ class CoachChangeAlertAdmin(admin.ModelAdmin[CoachChangeAlert]):
     form = CoachChangeAlertForm
     fields = ("program", "old_staff", "new_staff", "title", "message", "published_at")
     autocomplete_fields = ("program", "old_staff", "new_staff")
-    list_display = ("title", "program", "message", "get_status", "created_at")
+    list_display = ("__str__", "message", "get_status")
     list_filter = (StatusFilter, "program__division")
     list_select_related = ("program",)
     search_fields = ("program__name", "program__short_name", "title", "message")

@@ -35,7 +35,7 @@ def record_staff_changes(
     return CoachChangeAlert.objects.bulk_create(alerts)
 
 
-def delete_unpublished_departures(joined: Sequence[StaffMember]) -> set[UUID | None]:
+def delete_unpublished_departures(joined: Sequence[StaffMember]) -> set[UUID]:
     """Undo the alerts of deactivations that were reverted before publication, and return those staff members' ids."""
     alerts = CoachChangeAlert.objects.filter(published_at=None, old_staff__in=joined, new_staff=None)
     staff_ids = set(alerts.values_list("old_staff_id", flat=True))

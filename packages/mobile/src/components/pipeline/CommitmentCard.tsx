@@ -37,7 +37,7 @@ export function CommitmentCard({ school: { programId, name, program }, profile }
             <Svg aria-hidden width={186} height={222} strokeLinejoin="round" style={styles.field}>
                 <Path d={OUTFIELD_PATH} fill={colors.header} fillOpacity={0.16} />
                 <Path d={INFIELD_PATH} fill={colors.header} fillOpacity={0.16} />
-                <Path d={BASE_PATH} stroke={colors.accent} strokeWidth={4} fill={colors.accent} fillOpacity={0.2} />
+                <Path d={BASE_PATH} stroke={colors.accent} strokeWidth={4} fill={foreground} fillOpacity={0.14} />
                 <Path d={BASES_PATH} fill={foreground} />
                 <Circle cx={130} cy={200} r={8} fill={colors.accent} stroke={foreground} strokeWidth={2.5} />
             </Svg>

@@ -13,6 +13,7 @@ interface PipelineFiguresProps {
 
 export function PipelineFigures({ schools }: PipelineFiguresProps) {
     const { stageColors } = useAppTheme();
+    const offerCount = schools.reduce((total, school) => total + school.offerCount, 0);
     const countSchools = (stage: Stage) => schools.filter((school) => school.stage === stage).length;
     const segments = STAGES.map((stage) => ({ stage, schoolCount: countSchools(stage) })).filter(
         ({ schoolCount }) => schoolCount > 0
@@ -21,11 +22,11 @@ export function PipelineFigures({ schools }: PipelineFiguresProps) {
     return (
         <>
             <Row gap="xs">
-                <Figure label="Schools" value={schools.length} />
+                <Figure label={schools.length === 1 ? 'School' : 'Schools'} value={schools.length} />
                 <Row style={styles.wideFigure}>
                     <Figure label="In conversation" value={countSchools('inConversation')} />
                 </Row>
-                <Figure label="Offers" color="accent" value={schools.reduce((total, school) => total + school.offerCount, 0)} />
+                <Figure label={offerCount === 1 ? 'Offer' : 'Offers'} color="accent" value={offerCount} />
             </Row>
             <View
                 accessible

@@ -62,8 +62,8 @@ export function PortalCountdown({ profile }: PortalCountdownProps) {
 }
 
 const styles = StyleSheet.create({
-    container: { gap: spacing.sm, marginTop: -spacing.xs },
-    countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radius.badge },
+    container: { gap: spacing.sm },
+    countdown: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radius.badge },
     text: { flex: 1 },
     milestone: { flexShrink: 1, marginTop: 2 },
 });

@@ -25,13 +25,14 @@ function CostSection({ program: { costInStateUsd, costOutOfStateUsd, costYear } 
     if (costInStateUsd === null && costOutOfStateUsd === null) {
         return null;
     }
+    const hasSingleCost = costInStateUsd === costOutOfStateUsd;
     return (
         <>
             <SectionHeader title="Cost per year" />
             <Card>
                 <Row>
-                    <Figure label="In state" value={formatCost(costInStateUsd)} />
-                    <Figure label="Out of state" value={formatCost(costOutOfStateUsd)} />
+                    <Figure label={hasSingleCost ? 'In or out of state' : 'In state'} value={formatCost(costInStateUsd)} />
+                    {!hasSingleCost && <Figure label="Out of state" value={formatCost(costOutOfStateUsd)} />}
                 </Row>
                 <AppText variant="caption" color="muted">
                     {joinFacts(['Published cost with housing, before aid', costYear])}

@@ -46,7 +46,7 @@ export function ActivityTab({ programId, onLogContact }: ActivityTabProps) {
                 <EmptyState
                     icon="phone-log-outline"
                     title="No contacts yet"
-                    message="Log every email, call, text, DM and visit, and the whole story lines up here."
+                    message="Every email, call, text, DM and visit you log lines up here."
                     action={{ label: 'Log your first contact', onPress: () => onLogContact({}) }}
                 />
             ) : (

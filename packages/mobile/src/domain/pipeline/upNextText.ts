@@ -44,8 +44,8 @@ export function describeUpNextItem(item: UpNextItem, today: CalendarDate): UpNex
             return { title: `Review ${school.name} staff`, detail: 'The staff has changed' };
         case 'event':
             return {
-                title: `${school.name} ${item.event.kind} starts ${formatUpcomingDay(date, today)}`,
-                detail: joinFacts([item.event.name, item.event.location]),
+                title: `${school.name} ${item.event.kind}`,
+                detail: joinFacts([`Starts ${formatUpcomingDay(date, today)}`, item.event.location]),
             };
     }
 }

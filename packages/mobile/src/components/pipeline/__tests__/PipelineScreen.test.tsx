@@ -44,7 +44,7 @@ describe('Pipeline', () => {
         ]);
     });
 
-    it.each(['Schools: 3', 'Offers: 1', 'Researching: 2, Offered: 1'])('sums up "%s" in the header', async (label) => {
+    it.each(['Schools: 3', 'Offer: 1', 'Researching: 2, Offered: 1'])('sums up "%s" in the header', async (label) => {
         await renderApp({ route, records: { pipelineEntries, offers: [buildOffer()] } });
 
         expect(screen.getByLabelText(label)).toBeOnTheScreen();

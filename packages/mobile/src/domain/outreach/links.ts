@@ -2,7 +2,7 @@ import { LinkifyIt } from 'linkify-it';
 
 import type { TextRange } from './textRanges';
 
-export interface Link extends TextRange {
+interface Link extends TextRange {
     url: string;
 }
 

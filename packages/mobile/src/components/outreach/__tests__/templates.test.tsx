@@ -17,7 +17,7 @@ async function renderEditor(body?: string) {
 }
 
 function selectText(label: string, start: number, end = start) {
-    fireEvent(screen.getByLabelText(label), 'focus');
+    fireEvent(screen.getByLabelText(label), 'focus', { nativeEvent: {} });
     fireEvent(screen.getByLabelText(label), 'selectionChange', { nativeEvent: { selection: { start, end } } });
 }
 

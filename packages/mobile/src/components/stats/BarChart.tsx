@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Row';
 import { MISSING_VALUE } from '@/domain/text';
 import { useAppTheme } from '@/styles/theme';
-import { radius, spacing } from '@/styles/tokens';
+import { spacing } from '@/styles/tokens';
 
 const MAX_FONT_SCALE = 1.4;
 const VALUE_WIDTH = 52;
@@ -34,7 +34,7 @@ export function BarChart({ label, bars, formatValue, fullValue, labelWidth = 44 
                         <AppText {...textProps} style={{ width: labelWidth * fontScale }}>
                             {bar.label}
                         </AppText>
-                        <View style={[styles.track, { backgroundColor: colors.tonal }]}>
+                        <View style={styles.plot}>
                             <View style={[styles.bar, { width: `${((bar.value ?? 0) / maximum) * 100}%`, backgroundColor }]} />
                         </View>
                         <AppText {...textProps} align="right" isTabular style={{ minWidth: VALUE_WIDTH * fontScale }}>
@@ -49,6 +49,7 @@ export function BarChart({ label, bars, formatValue, fullValue, labelWidth = 44 
 
 const styles = StyleSheet.create({
     chart: { gap: spacing.sm },
-    track: { flex: 1, height: 12, borderRadius: radius.pill, overflow: 'hidden' },
-    bar: { flex: 1 },
+    // A visible track would be read as 100%, which the scale does not reach.
+    plot: { flex: 1 },
+    bar: { height: 16, minWidth: 2, borderTopRightRadius: spacing.xs, borderBottomRightRadius: spacing.xs },
 });

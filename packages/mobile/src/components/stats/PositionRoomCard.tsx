@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { getProfileFieldPath } from '@/domain/profile/fields';
 import { CLASS_YEARS } from '@/domain/stats/classYears';
 import { findPositionRooms } from '@/domain/stats/positionGroups';
 import type { RosterSummary } from '@/domain/stats/types';
@@ -32,7 +33,7 @@ export function PositionRoomCard({ roster, season }: PositionRoomCardProps) {
                     variant="tonal"
                     icon="plus"
                     label="Add your positions"
-                    onPress={() => router.push('/profile/athletic?field=positions')}
+                    onPress={() => router.push(getProfileFieldPath('positions'))}
                 />
             </ChartCard>
         );

@@ -5,6 +5,7 @@ import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { CATEGORY_OPTIONS } from '@/domain/stats/categories';
 import type { LevelStats, PlayerStat, RosterSummary } from '@/domain/stats/types';
+import { useAppTheme } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 import { FreshmanShareCard } from './FreshmanShareCard';
@@ -28,9 +29,10 @@ interface RosterTabsProps {
 }
 
 export function RosterTabs({ banner, players, roster, level, tab, onChangeTab, ...refreshProps }: RosterTabsProps) {
+    const { colors } = useAppTheme();
     return (
         <>
-            <View style={styles.tabs}>
+            <View style={[styles.tabs, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
                 {banner}
                 <SegmentedControl label="Stats" options={TAB_OPTIONS} value={tab} onChange={onChangeTab} />
             </View>
@@ -56,5 +58,5 @@ export function RosterTabs({ banner, players, roster, level, tab, onChangeTab, .
 }
 
 const styles = StyleSheet.create({
-    tabs: { gap: spacing.md, paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
+    tabs: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.lg, borderBottomWidth: 1 },
 });

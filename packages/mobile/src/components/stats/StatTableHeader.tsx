@@ -37,12 +37,14 @@ export function StatTableHeader({ label, columns, selectedMetric, actionLabel, s
                             onPress={() => onSelect(metric)}
                             style={[layoutStyles.cell, styles.column]}
                         >
-                            {isSelected && sortDirection && (
-                                <Icon name={sortDirection === 'ascending' ? 'arrow-up' : 'arrow-down'} size={11} />
-                            )}
                             <AppText {...textProps} variant="smallStrong" color={isSelected ? 'text' : 'muted'}>
                                 {metric.toUpperCase()}
                             </AppText>
+                            {isSelected && (
+                                <View style={styles.marker}>
+                                    <Icon name={sortDirection === 'ascending' ? 'menu-up' : 'menu-down'} size={20} />
+                                </View>
+                            )}
                         </Touchable>
                     );
                 })}
@@ -52,11 +54,7 @@ export function StatTableHeader({ label, columns, selectedMetric, actionLabel, s
 }
 
 const styles = StyleSheet.create({
-    column: {
-        minHeight: sizes.touchTarget,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'flex-end',
-        borderRadius: radius.badge,
-    },
+    column: { minHeight: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center', borderRadius: radius.badge },
+    // Under the label, since a narrow column has no room beside it.
+    marker: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -53,7 +53,8 @@ export function StatTableRow({ label, details, line, columns, selectedMetric, is
                         color={strongColor}
                         align="right"
                         isTabular
-                        style={layoutStyles.cell}
+                        adjustsFontSizeToFit
+                        style={[layoutStyles.cell, styles.value]}
                     >
                         {formatMetric(line, metric)}
                     </AppText>
@@ -65,4 +66,5 @@ export function StatTableRow({ label, details, line, columns, selectedMetric, is
 
 const styles = StyleSheet.create({
     row: { borderTopWidth: 1, paddingVertical: spacing.xs },
+    value: { letterSpacing: -0.4 },
 });

@@ -13,8 +13,10 @@ export function formatSampleSize(level: LevelStats, category: StatCategory): str
     return `${players} with ${formatQualification(level, category)} at ${formatCount(level.programCount, 'program')}`;
 }
 
-/** "2025 season. Source: Team site (unofficial)." Each distinct source is named once. */
+/** "2025 season. Source: Team site (unofficial totals)." Each distinct source is named once. */
 export function formatSources(season: number, sources: readonly Pick<LevelStats, 'sourceName' | 'isOfficial'>[]): string {
-    const names = new Set(sources.map(({ sourceName, isOfficial }) => (isOfficial ? sourceName : `${sourceName} (unofficial)`)));
+    const names = new Set(
+        sources.map(({ sourceName, isOfficial }) => (isOfficial ? sourceName : `${sourceName} (unofficial totals)`))
+    );
     return `${season} season. ${names.size === 1 ? 'Source' : 'Sources'}: ${[...names].join('; ')}.`;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { convertCustomStaffMember } from '@/domain/coaches';
 import type { Profile } from '@/domain/records';
@@ -40,12 +40,10 @@ function selectTemplates(...ids: string[]) {
     return BUILT_IN_TEMPLATES.filter(({ id }) => ids.includes(id));
 }
 
-const valuesWithBlanks = fc
-    .tuple(fc.subarray(MERGE_TOKENS), fc.constantFrom(null, '', ' '))
-    .map(([blankTokens, blank]) => ({
-        ...buildValues(FULL_PROFILE),
-        ...Object.fromEntries(blankTokens.map((token) => [token, blank])),
-    }));
+const valuesWithBlanks = fc.tuple(fc.subarray(MERGE_TOKENS), fc.constantFrom(null, '', ' ')).map(([blankTokens, blank]) => ({
+    ...buildValues(FULL_PROFILE),
+    ...Object.fromEntries(blankTokens.map((token) => [token, blank])),
+}));
 
 describe.each(BUILT_IN_TEMPLATES)('built-in template $id', (template) => {
     it('passes the validation of the template editor', () => {

@@ -20,8 +20,8 @@ import { selectPipelineSchools } from '@/state/pipeline/pipelineSelectors';
 import { selectProfile, selectTemplates } from '@/state/records/recordSelectors';
 
 import { TemplatePickerSheet } from '../TemplatePickerSheet';
-import { TemplateRow } from '../templates/TemplateRow';
 import { BatchRecipientRow } from './BatchRecipientRow';
+import { TemplateRow } from '../templates/TemplateRow';
 
 interface BatchSetupProps {
     programIds: readonly string[];

@@ -7,8 +7,8 @@ import { useServices } from '@/hooks/useServices';
 import { selectBuiltInTemplates } from '@/state/outreach/outreachSelectors';
 import { selectRecordById } from '@/state/records/recordSelectors';
 
-import { MessageNotFoundScreen } from '../history/MessageNotFoundScreen';
 import { SingleMessageComposer } from './SingleMessageComposer';
+import { MessageNotFoundScreen } from '../history/MessageNotFoundScreen';
 
 interface ComposeScreenProps {
     programId?: string | null;

@@ -17,7 +17,7 @@ export function useAlertUpdates(): void {
     useListAlertsQuery();
 
     useEffect(() => {
-        // The server lists the alerts of a school that was added offline only once it has the entry.
+        // The server lists a school's alerts only once it has the entry, so the cleanup refetches when that has been sent.
         if (hasUnsentEntry) {
             return () => void dispatch(baseApi.util.invalidateTags(['Alerts']));
         }

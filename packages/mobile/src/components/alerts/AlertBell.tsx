@@ -36,8 +36,8 @@ export function AlertBell() {
 const styles = StyleSheet.create({
     badge: {
         position: 'absolute',
-        top: 3,
-        left: 21,
+        top: 1,
+        left: 23,
         minWidth: 20,
         alignItems: 'center',
         paddingHorizontal: 3,

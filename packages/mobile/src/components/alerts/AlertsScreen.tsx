@@ -77,7 +77,7 @@ export function AlertsScreen() {
             {hasSchools && canRequestPermission && (
                 <Notice
                     icon="bell-ring-outline"
-                    message="Get a notification when a coach changes."
+                    message="Get alerts as notifications."
                     action={{ label: 'Turn on', onPress: () => dispatch(enableNotifications()) }}
                 />
             )}

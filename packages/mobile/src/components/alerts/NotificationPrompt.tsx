@@ -51,9 +51,9 @@ export function NotificationPrompt() {
             }
         >
             <ListGroup>
-                <ListRow icon="flag" iconTone="warning" title="Coach changes" subtitle="Know when a coach joins or leaves" />
-                <ListRow icon="timer-sand" iconTone="error" title="Deadlines" subtitle="Three days ahead, and on the day" />
-                <ListRow icon="reply-outline" title="Follow-ups" subtitle="A nudge when it’s time to write again" />
+                <ListRow icon="flag" iconTone="warning" title="Coach changes" subtitle="When a coach joins or leaves" />
+                <ListRow icon="timer-sand" iconTone="error" title="Deadlines" subtitle="Before an offer runs out" />
+                <ListRow icon="reply-outline" title="Follow-ups" subtitle="When it’s time to write again" />
             </ListGroup>
         </Sheet>
     );

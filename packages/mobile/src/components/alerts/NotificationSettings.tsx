@@ -13,13 +13,20 @@ export function NotificationSettings() {
     const canNotify = useAppSelector(selectCanNotify);
     const isDenied = useAppSelector(selectNotificationPermission) === 'denied';
 
-    const handleChange = (isEnabled: boolean) =>
-        isEnabled ? dispatch(enableNotifications()) : dispatch(updatePreferences({ areNotificationsEnabled: false }));
-
     const handleOpenSystemSettings = () => {
         // Allowing notifications there must be enough, without a second switch here.
         dispatch(updatePreferences({ areNotificationsEnabled: true }));
         void links.openSystemSettings();
+    };
+
+    const handleChange = (isEnabled: boolean) => {
+        if (!isEnabled) {
+            dispatch(updatePreferences({ areNotificationsEnabled: false }));
+        } else if (isDenied) {
+            handleOpenSystemSettings();
+        } else {
+            void dispatch(enableNotifications());
+        }
     };
 
     return (
@@ -29,7 +36,6 @@ export function NotificationSettings() {
                 title="Notifications"
                 subtitle={canNotify ? 'Coach changes, deadlines and follow-ups' : 'Off. Alerts still show in the app.'}
                 value={canNotify}
-                isDisabled={isDenied}
                 onChange={handleChange}
             />
             {isDenied && (

@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { ListGroup } from '@/components/common/ListGroup';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
+import { SectionHeader } from '@/components/common/SectionHeader';
 import { listSharedFacts, type SharedDetails } from '@/domain/drafting/sharedProfile';
 import { sizes, spacing } from '@/styles/tokens';
 
@@ -14,13 +15,14 @@ interface SharedDetailsListProps {
 export function SharedDetailsList({ details }: SharedDetailsListProps) {
     return (
         <>
-            <AppText>To write a draft, Leadoff sends these details to the AI model on its own server.</AppText>
+            <AppText>To write a draft, Leadoff sends part of your profile to the AI model on its own server.</AppText>
             <Notice
                 tone="success"
                 icon="shield-check-outline"
                 title="Never shared"
                 message="Phone numbers, email addresses, your notes, your offers and your other schools."
             />
+            <SectionHeader title="Shared for this draft" />
             <ListGroup>
                 {listSharedFacts(details).map(({ label, value }) => (
                     <Row key={label} accessible gap="md" align="flex-start" style={styles.row}>

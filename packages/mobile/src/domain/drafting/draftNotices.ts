@@ -24,7 +24,7 @@ function describeFailure(errorCode: string): Omit<DraftNotice, 'kind'> {
     switch (errorCode) {
         case 'timeout':
         case 'draft_model_timeout':
-            return { title: 'That took too long', message: 'Your message is unchanged. Try again in a moment.' };
+            return { title: 'That took too long', message: 'Your message is unchanged. Try again.' };
         case 'draft_model_unavailable':
             return { title: 'The AI writer is busy', message: 'That try was not counted. Give it a minute and try again.' };
         case 'unreachable':
@@ -51,7 +51,7 @@ export function getDraftNotice({ isOnline, status, errorCode, today }: DraftingC
         return {
             kind: 'limit',
             title: `You’ve used all ${status.limit} drafts`,
-            message: `You get ${status.limit} more ${resetDay} at ${format(status.resetsAt, 'h:mm a')}. Templates have no limit.`,
+            message: `You get ${status.limit} more ${resetDay} at ${format(status.resetsAt, 'h:mm\u00a0a')}. Templates have no limit.`,
         };
     }
     return errorCode === undefined ? null : { kind: 'failure', ...describeFailure(errorCode) };

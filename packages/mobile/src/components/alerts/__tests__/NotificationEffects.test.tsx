@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { selectReadAlerts } from '@/state/alerts/alertSelectors';
 import { updatePreferences } from '@/state/preferences/preferenceThunks';
@@ -39,6 +39,17 @@ describe('a tap on a notification', () => {
         await advanceTime(100);
 
         expect(getSearchParams()).toEqual({ id: ANGELO_STATE, section: 'staff' });
+    });
+
+    it('leaves Pipeline behind the screen that a cold start opens', async () => {
+        const { user, getPathname } = await renderApp({
+            records,
+            beforeLaunch: ({ services }) => services.notifications.tapNotification(COACH_CHANGE),
+        });
+
+        await user.press(await screen.findByRole('button', { name: 'Back' }));
+
+        expect(getPathname()).toBe('/pipeline');
     });
 
     it('marks an alert read that the app had not fetched', async () => {

@@ -45,9 +45,9 @@ test('scrolling to the end loads the next page', async ({ page }) => {
     await page.getByRole('button', { name: 'Show 59 programs' }).click();
 
     await expect(async () => {
-        await page.getByTestId('program-list').evaluate((list) => list.scrollTo(0, list.scrollHeight));
+        await page.getByTestId('program-list').evaluate((list) => list.scrollBy(0, list.scrollHeight));
         await expect(page.getByRole('button', { name: /^West Florida,/ })).toBeInViewport({ timeout: 500 });
-    }).toPass();
+    }).toPass({ timeout: 30_000 });
 });
 
 test('a new sort order starts at the top of the list', async ({ page }) => {

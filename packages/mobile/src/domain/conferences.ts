@@ -26,7 +26,7 @@ export function getConferenceAbbreviation(conference: string): string {
 
 /** "Lone Star Conference" becomes "Lone Star", and "Rocky Mountain Athletic Conference" becomes "RMAC". */
 export function formatConference(conference: string): string {
-    const name = conference.replace(/ Conference$/, '');
+    const name = conference.replace(/^NJCAA | Conference$/, '');
     const abbreviation = getConferenceAbbreviation(conference);
     const isLong = name.split(' ').length > MAX_UNABBREVIATED_WORD_COUNT && !name.includes('Region');
     return isLong || PREFERRED_ABBREVIATIONS.includes(abbreviation) ? abbreviation : name;

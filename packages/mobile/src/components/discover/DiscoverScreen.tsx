@@ -49,7 +49,12 @@ export function DiscoverScreen({ linkedDivision }: DiscoverScreenProps) {
             }
         >
             {hasPrograms ? (
-                <ProgramList search={search} result={result} onSortChange={(sort) => handleSearchChange({ ...search, sort })} />
+                <ProgramList
+                    key={linkedDivision}
+                    search={search}
+                    result={result}
+                    onSortChange={(sort) => setSearch({ ...search, sort })}
+                />
             ) : (
                 <SearchPlaceholder search={search} result={result} onSearchChange={handleSearchChange} />
             )}

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
@@ -24,6 +24,7 @@ interface ProgramListProps {
 
 export function ProgramList({ search, result, onSortChange }: ProgramListProps) {
     const { colors } = useAppTheme();
+    const isFocused = useIsFocused();
     const listRef = useRef<FlashListRef<ProgramSummary>>(null);
     const [isRefreshing, setIsRefreshing] = useState(false);
     useScrollToTop(listRef);
@@ -38,7 +39,8 @@ export function ProgramList({ search, result, onSortChange }: ProgramListProps) 
         setIsRefreshing(false);
     };
     const handleEndReached = () => {
-        if (result.hasNextPage) {
+        // A covered screen can measure its rows at height 0, which puts the end of the list in range.
+        if (isFocused && result.hasNextPage) {
             result.fetchNextPage();
         }
     };

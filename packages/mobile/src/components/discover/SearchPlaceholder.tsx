@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { LoadingState } from '@/components/common/LoadingState';
@@ -14,15 +17,15 @@ interface SearchPlaceholderProps {
 
 /** The loading, error or empty state, for a result without programs. */
 export function SearchPlaceholder({ search, result, onSearchChange }: SearchPlaceholderProps) {
-    if (result.hasFailed) {
-        return <DirectoryErrorState onRetry={result.refetch} />;
-    }
-    if (!result.isCurrent) {
+    const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+    if (!result.isCurrent && !result.hasFailed) {
         return <LoadingState label="Loading programs" rowCount={8} />;
     }
+
     const isFiltered = hasFilters(search.filters);
-    return (
+    const emptyState = (
         <EmptyState
+            icon={isKeyboardVisible ? 'magnify' : undefined}
             title="No programs match"
             message={isFiltered ? 'Try fewer filters.' : 'Check the spelling, or try the city or mascot.'}
             action={{ label: 'Reset search', onPress: () => onSearchChange(DEFAULT_SEARCH) }}
@@ -36,4 +39,14 @@ export function SearchPlaceholder({ search, result, onSearchChange }: SearchPlac
             )}
         </EmptyState>
     );
+    // Centred under the drawing, the message and its button would be behind the keyboard.
+    return (
+        <View style={!isKeyboardVisible && styles.fill}>
+            {result.hasFailed ? <DirectoryErrorState onRetry={result.refetch} /> : emptyState}
+        </View>
+    );
 }
+
+const styles = StyleSheet.create({
+    fill: { flexGrow: 1 },
+});

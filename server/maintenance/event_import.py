@@ -42,7 +42,12 @@ PARSERS: CellParsers = {
 def import_events(*, file: IO[bytes]) -> ImportReport:
     """Make `file` the whole schedule of each program that it names: an upcoming event that it omits is deactivated."""
     date_parser = DateParser()
-    parsers = {**PARSERS, "program": create_program_parser(), "start_date": date_parser, "end_date": date_parser}
+    parsers: CellParsers = {
+        **PARSERS,
+        "program": create_program_parser(),
+        "start_date": date_parser,
+        "end_date": date_parser,
+    }
     table = read_table(file, required=REQUIRED_COLUMNS, optional=list(parsers), aliases=COLUMN_ALIASES)
     rows_by_key = _parse_table(table, parsers)
 

@@ -62,7 +62,7 @@ PARSERS: CellParsers = {
 def import_staff(*, file: IO[bytes]) -> ImportReport:
     """Make `file` the whole staff of each program that it names: a coach whom it omits there is deactivated."""
     date_parser = DateParser()
-    parsers = {**PARSERS, "program": create_program_parser(), "started_at": date_parser}
+    parsers: CellParsers = {**PARSERS, "program": create_program_parser(), "started_at": date_parser}
     table = read_table(file, required=REQUIRED_COLUMNS, optional=list(parsers), aliases=COLUMN_ALIASES)
     rows_by_program = _parse_table(table, parsers)
     prefetch_related_objects(list(rows_by_program), "staff")

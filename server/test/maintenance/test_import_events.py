@@ -17,9 +17,13 @@ ROW = "lake-tx,camp,Summer Camp,2099-06-12"
 
 def test_command_imports_a_file_that_a_spreadsheet_saved(tmp_path):
     path = tmp_path / "events.csv"
-    path.write_bytes(
-        "\ufeffCamps\r\n\r\nSchool;Type;Event Name;Start Date;End Date;Cost;Link\r\nLake;Camp;Summer Camp;6/12/2099;6/13/2099;$1,250;example.edu/camp\r\n".encode()
-    )
+    lines = [
+        "Camps",
+        "",
+        "School;Type;Event Name;Start Date;End Date;Cost;Link",
+        "Lake;Camp;Summer Camp;6/12/2099;6/13/2099;$1,250;example.edu/camp",
+    ]
+    path.write_bytes("\r\n".join(lines).encode("utf-8-sig"))
 
     call_command("import_events", path)
 

@@ -17,9 +17,14 @@ HEAD_COACH_ROW = "lake-tx,John Smith,Head Coach"
 
 def test_command_imports_a_file_that_a_spreadsheet_saved(tmp_path):
     path = tmp_path / "staff.csv"
-    path.write_bytes(
-        "\ufeffSpring staff;;;\r\n;;;\r\nSchool;Coach Name;TITLE;Start date\r\nLake College;José Peña;Head Coach;7/1/2019\r\n;;;\r\n".encode()
-    )
+    lines = [
+        "Spring staff;;;",
+        ";;;",
+        "School;Coach Name;TITLE;Start date",
+        "Lake College;José Peña;Head Coach;7/1/2019",
+        ";;;",
+    ]
+    path.write_bytes("\r\n".join(lines).encode("utf-8-sig"))
 
     call_command("import_staff", path)
 

@@ -94,6 +94,9 @@ input[type="text"], input[type="password"], input[type="email"], input[type="num
 
 a.section:any-link, #nav-sidebar .current-app .section:any-link { color: inherit; }
 
+#result_list .nowrap { white-space: normal; }
+#changelist-filter { padding-top: 8px; }
+
 .login #container, #changelist-filter, #content-related, .submit-row {
   overflow: hidden;
   border-radius: 16px;

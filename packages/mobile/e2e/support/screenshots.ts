@@ -1,7 +1,8 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { findUnlabelledControls } from './accessibility';
 import { REPOSITORY_ROOT } from './servers';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
@@ -35,4 +36,5 @@ export async function captureScreen(page: Page, name: string) {
             });
         }
     }
+    expect.soft(await findUnlabelledControls(page), `Unlabelled controls in ${name}`).toEqual([]);
 }

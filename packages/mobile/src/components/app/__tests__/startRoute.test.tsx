@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { ANGELO_STATE, buildPipelineEntry } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 
+import { redirectSystemPath } from '../../../../app/+native-intent';
+
 const DEEP_LINK = `/program/${ANGELO_STATE}`;
 
 it.each([
@@ -24,4 +26,12 @@ it('goes back from a deep link to the tabs', async () => {
     await user.press(screen.getByRole('button', { name: 'Back' }));
 
     expect(getPathname()).toBe('/discover');
+});
+
+it('keeps the encoded characters of an address in a sign-in link', async () => {
+    const route = redirectSystemPath({ path: 'leadoff://verify?token=abc&email=jo%2Bball%40example.com' });
+
+    await renderApp({ route, isSignedIn: false });
+
+    expect(screen.getByText(/jo\+ball@example\.com/)).toBeOnTheScreen();
 });

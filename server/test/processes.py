@@ -14,7 +14,8 @@ from urllib.parse import urlsplit
 from django.conf import settings
 from django.db import connection
 
-LOOPBACK_ADDRESS = "127.0.0.1"
+from test.loopback import LOOPBACK_ADDRESS
+
 WAIT_TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.05
 

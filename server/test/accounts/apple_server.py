@@ -1,17 +1,16 @@
 """A loopback stand-in for the key, token and revocation endpoints of Sign in with Apple."""
 
 import hashlib
-import json
 import secrets
-import threading
 import time
 from contextlib import contextmanager
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qsl
 
 import jwt
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
+
+from test.loopback import LoopbackResponse, serve_http
 
 ISSUER = "https://appleid.apple.com"
 BUNDLE_ID = "example.leadoff"
@@ -23,9 +22,8 @@ CLIENT_KEY_PEM = CLIENT_KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoE
 NONCE = "raw-nonce"
 
 
-class AppleServer(ThreadingHTTPServer):
+class AppleServer:
     def __init__(self):
-        super().__init__(("127.0.0.1", 0), AppleRequestHandler)
         self.unused_codes = set()
         self.refresh_tokens = []
         self.revoked_tokens = []
@@ -50,22 +48,23 @@ class AppleServer(ThreadingHTTPServer):
         identity_token = jwt.encode(present_claims, signing_key, algorithm=algorithm, headers={"kid": key_id})
         return {"identityToken": identity_token, "authorizationCode": code, "nonce": NONCE}
 
-    def build_response(self, path, form):
-        if path in self.failing_paths:
-            return 503, None
-        if path == "/auth/keys":
+    def handle_request(self, request):
+        if request.path in self.failing_paths:
+            return LoopbackResponse(status_code=503)
+        if request.path == "/auth/keys":
             key = jwt.algorithms.RSAAlgorithm.to_jwk(SIGNING_KEY.public_key(), as_dict=True)
-            return 200, {"keys": [{**key, "kid": SIGNING_KEY_ID, "use": "sig", "alg": "RS256"}]}
+            return LoopbackResponse({"keys": [{**key, "kid": SIGNING_KEY_ID, "use": "sig", "alg": "RS256"}]})
+        form = dict(parse_qsl(request.content.decode()))
         if not is_client_authentic(form):
-            return 400, {"error": "invalid_client"}
-        if path == "/auth/revoke":
+            return LoopbackResponse({"error": "invalid_client"}, 400)
+        if request.path == "/auth/revoke":
             self.revoked_tokens.append(form["token"])
-            return 200, None
+            return LoopbackResponse()
         if form["grant_type"] != "authorization_code" or form["code"] not in self.unused_codes:
-            return 400, {"error": "invalid_grant"}
+            return LoopbackResponse({"error": "invalid_grant"}, 400)
         self.unused_codes.remove(form["code"])
         self.refresh_tokens.append(secrets.token_hex())
-        return 200, {"token_type": "Bearer", "refresh_token": self.refresh_tokens[-1]}
+        return LoopbackResponse({"token_type": "Bearer", "refresh_token": self.refresh_tokens[-1]})
 
 
 def is_client_authentic(form):
@@ -77,29 +76,14 @@ def is_client_authentic(form):
     return claims["sub"] == form["client_id"] == BUNDLE_ID
 
 
-class AppleRequestHandler(BaseHTTPRequestHandler):
-    def do_GET(self):
-        self.write_response({})
-
-    def do_POST(self):
-        self.write_response(dict(parse_qsl(self.rfile.read(int(self.headers["Content-Length"])).decode())))
-
-    def write_response(self, form):
-        status_code, body = self.server.build_response(self.path, form)
-        self.send_response(status_code)
-        self.end_headers()
-        self.wfile.write(b"" if body is None else json.dumps(body).encode())
-
-
 @contextmanager
 def run_apple_server(settings):
     """Start the stand-in and point the Apple variables of the `settings` fixture at it."""
-    with AppleServer() as server:
-        settings.APPLE_API_URL = f"http://127.0.0.1:{server.server_port}"
+    server = AppleServer()
+    with serve_http(server.handle_request) as url:
+        settings.APPLE_API_URL = url
         settings.APPLE_BUNDLE_ID = BUNDLE_ID
         settings.APPLE_TEAM_ID = TEAM_ID
         settings.APPLE_KEY_ID = "client-key"
         settings.APPLE_PRIVATE_KEY = CLIENT_KEY_PEM
-        threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}, daemon=True).start()
         yield server
-        server.shutdown()

@@ -4,7 +4,7 @@ from alerts.publishing import publish_alerts
 from test.alerts.factories import AlertFactory
 from test.alerts.push_server import PushServer
 from test.directory.factories import ProgramFactory
-from test.json_server import serve_json
+from test.loopback import serve_http
 
 
 @pytest.fixture
@@ -20,7 +20,7 @@ def alert(program):
 @pytest.fixture
 def push_server(settings):
     server = PushServer()
-    with serve_json(server.handle_request) as settings.EXPO_PUSH_URL:
+    with serve_http(server.handle_request) as settings.EXPO_PUSH_URL:
         settings.PUSH_CLIENT = "alerts.expo_push.ExpoPushClient"
         settings.EXPO_ACCESS_TOKEN = ""
         yield server
@@ -30,8 +30,8 @@ def push_server(settings):
 def publish_and_send(django_capture_on_commit_callbacks):
     """Return a function that publishes alerts and runs the task that the commit enqueues."""
 
-    def publish(*alerts):
+    def publish_and_run_task(*alerts):
         with django_capture_on_commit_callbacks(execute=True):
             return publish_alerts(alert_ids=[alert.id for alert in alerts])
 
-    return publish
+    return publish_and_run_task

@@ -10,7 +10,7 @@ from alerts.tasks import send_pending_pushes
 from test.alerts.factories import PublicationFactory, create_recipient, create_recipient_tokens
 from test.alerts.push_server import build_request_error
 from test.concurrency import run_concurrently
-from test.json_server import JsonReply, refuse_connections
+from test.loopback import LoopbackResponse, refuse_connections
 
 SERVER_ERROR = build_request_error(500, "INTERNAL_SERVER_ERROR")
 
@@ -41,7 +41,7 @@ def test_sends_batches_of_100(program, push_server):
 
     send_pending_pushes()
 
-    assert [len(request.body) for request in push_server.requests] == [100, 100, 1]
+    assert [len(request.parse_json()) for request in push_server.requests] == [100, 100, 1]
 
 
 def test_pause_after_batch_keeps_rate_under_600_per_second(program, sleep_durations):
@@ -80,18 +80,18 @@ def test_only_device_not_registered_ticket_retires_token(program, push_server, e
 
 
 @pytest.mark.parametrize(
-    "reply",
+    "server_response",
     [
         pytest.param(build_request_error(429, "TOO_MANY_REQUESTS"), id="429"),
         pytest.param(build_request_error(401, "UNAUTHORIZED"), id="401"),
         pytest.param(SERVER_ERROR, id="500"),
-        pytest.param(JsonReply(b"<html>"), id="not JSON"),
-        pytest.param(JsonReply({"data": []}), id="missing ticket"),
+        pytest.param(LoopbackResponse(b"<html>"), id="not JSON"),
+        pytest.param(LoopbackResponse({"data": []}), id="missing ticket"),
     ],
 )
-def test_transient_failure_is_retried(program, push_server, run_task_after, reply):
+def test_transient_failure_is_retried(program, push_server, run_task_after, server_response):
     device = create_recipient(program)
-    push_server.replies_by_request_index[0] = reply
+    push_server.responses_by_request_index[0] = server_response
     send_pending_pushes()
 
     run_task_after(timedelta(minutes=1))
@@ -111,7 +111,7 @@ def test_network_error_is_retried(program, push_server, run_task_after):
 
 def test_bad_request_is_not_retried(program, push_server, run_task_after):
     create_recipient(program)
-    push_server.replies_by_request_index[0] = build_request_error(400, "VALIDATION_ERROR")
+    push_server.responses_by_request_index[0] = build_request_error(400, "VALIDATION_ERROR")
     send_pending_pushes()
 
     run_task_after(timedelta(hours=1))
@@ -121,7 +121,7 @@ def test_bad_request_is_not_retried(program, push_server, run_task_after):
 
 def test_retry_resumes_after_last_accepted_batch(program, push_server, run_task_after):
     tokens = create_recipient_tokens(program, recipient_count=101)
-    push_server.replies_by_request_index[1] = SERVER_ERROR
+    push_server.responses_by_request_index[1] = SERVER_ERROR
     send_pending_pushes()
 
     run_task_after(timedelta(minutes=1))
@@ -131,7 +131,7 @@ def test_retry_resumes_after_last_accepted_batch(program, push_server, run_task_
 
 def test_retry_delay_grows(program, push_server, run_task_after):
     create_recipient(program)
-    push_server.replies_by_request_index = {0: SERVER_ERROR, 1: SERVER_ERROR}
+    push_server.responses_by_request_index = {0: SERVER_ERROR, 1: SERVER_ERROR}
     send_pending_pushes()
 
     run_task_after(timedelta(seconds=31))
@@ -143,7 +143,7 @@ def test_retry_delay_grows(program, push_server, run_task_after):
 def test_publication_is_dropped_after_last_failure(program, push_server):
     create_recipient(program)
     Publication.objects.update(failure_count=outbox.MAX_FAILURE_COUNT - 1)
-    push_server.replies_by_request_index[0] = SERVER_ERROR
+    push_server.responses_by_request_index[0] = SERVER_ERROR
 
     send_pending_pushes()
 

@@ -39,7 +39,7 @@ def test_fetches_300_receipts_per_request(push_server):
 
     check_push_receipts()
 
-    assert [len(request.body["ids"]) for request in push_server.requests] == [300, 1]
+    assert [len(request.parse_json()["ids"]) for request in push_server.requests] == [300, 1]
 
 
 def test_ticket_is_deleted_once_receipt_is_read(notified_device):
@@ -78,7 +78,7 @@ def test_token_registered_again_after_push_is_kept(notified_device, push_server)
 
 
 def test_ticket_survives_push_service_outage(notified_device, push_server):
-    push_server.replies_by_request_index[1] = build_request_error(503, "UNAVAILABLE")
+    push_server.responses_by_request_index[1] = build_request_error(503, "UNAVAILABLE")
 
     check_push_receipts()
 

@@ -1,21 +1,15 @@
 import uuid
-from io import StringIO
 from urllib.parse import urlsplit
 
 import pytest
-from django.core.management import CommandError, call_command
+from django.core.management import CommandError
 from django.db import connection
 
 from dev.database import connect_to_maintenance_database
 from test.accounts.factories import create_token_client
-from test.json_server import refuse_connections
+from test.commands import run_command
+from test.loopback import refuse_connections
 from test.recruiting.payloads import put_sync
-
-
-def run_command(*arguments):
-    output = StringIO()
-    call_command(*arguments, stdout=output)
-    return output.getvalue().strip()
 
 
 @pytest.fixture

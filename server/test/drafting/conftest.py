@@ -2,7 +2,7 @@ import pytest
 
 from test.drafting.fake_generator import FakeDraftGenerator
 from test.drafting.model_server import ModelServer
-from test.json_server import serve_json
+from test.loopback import serve_http
 
 
 @pytest.fixture
@@ -16,10 +16,10 @@ def fake_generator(settings):
 @pytest.fixture
 def model_server(settings):
     server = ModelServer()
-    with serve_json(server.handle_request) as url:
+    with serve_http(server.handle_request) as url:
         settings.DRAFT_GENERATOR = "drafting.chat_completions.ChatCompletionsGenerator"
         settings.DRAFT_MODEL_URL = url
         settings.DRAFT_MODEL_NAME = "example-model"
         settings.DRAFT_MODEL_API_KEY = ""
         yield server
-        server.resume_replies()
+        server.resume_responses()

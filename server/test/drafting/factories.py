@@ -1,3 +1,8 @@
+from functools import partial
+
+from test.accounts.factories import create_user_client
+from test.concurrency import start_concurrently
+
 VIDEO_URL = "https://example.com/v?id=94&t=5"
 
 PROFILE = {
@@ -50,3 +55,7 @@ def build_draft_request(*, profile=None, **overrides):
 
 def post_draft(client, **overrides):
     return client.post("/ai/draft", build_draft_request(**overrides))
+
+
+def start_draft_requests(user, *, request_count):
+    return start_concurrently([partial(post_draft, create_user_client(user)) for _ in range(request_count)])

@@ -1,40 +1,42 @@
 import json
 import threading
 
-from test.json_server import JsonReply, JsonRequest
+from test.loopback import LoopbackRequest, LoopbackResponse
 
 WAIT_TIMEOUT_SECONDS = 60
 
 
-def build_completion(content: object, *, finish_reason: str = "stop") -> JsonReply:
+def build_completion(content: object, *, finish_reason: str = "stop") -> LoopbackResponse:
     choice = {"index": 0, "finish_reason": finish_reason, "message": {"role": "assistant", "content": content}}
-    return JsonReply({"object": "chat.completion", "choices": [choice]})
+    return LoopbackResponse({"object": "chat.completion", "choices": [choice]})
 
 
-def build_draft_completion(*, subject: str = "2028 RHP Alex Demo", body: str = "My fastball is 87 mph.") -> JsonReply:
+def build_draft_completion(
+    *, subject: str = "2028 RHP Alex Demo", body: str = "My fastball is 87 mph."
+) -> LoopbackResponse:
     return build_completion(json.dumps({"subject": subject, "body": body}))
 
 
 class ModelServer:
-    """A chat-completions endpoint that gives the queued replies in order, then a valid draft."""
+    """A chat-completions endpoint that gives the queued responses in order, then a valid draft."""
 
     def __init__(self) -> None:
-        self.replies: list[JsonReply] = []
-        self.requests: list[JsonRequest] = []
+        self.responses: list[LoopbackResponse] = []
+        self.requests: list[LoopbackRequest] = []
         self.is_paused = False
         self.condition = threading.Condition()
 
-    def handle_request(self, request: JsonRequest) -> JsonReply:
+    def handle_request(self, request: LoopbackRequest) -> LoopbackResponse:
         with self.condition:
             self.requests.append(request)
             self.condition.notify_all()
             self.condition.wait_for(lambda: not self.is_paused, WAIT_TIMEOUT_SECONDS)
-            return self.replies.pop(0) if self.replies else build_draft_completion()
+            return self.responses.pop(0) if self.responses else build_draft_completion()
 
-    def pause_replies(self) -> None:
+    def pause_responses(self) -> None:
         self.is_paused = True
 
-    def resume_replies(self) -> None:
+    def resume_responses(self) -> None:
         with self.condition:
             self.is_paused = False
             self.condition.notify_all()

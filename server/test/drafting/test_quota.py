@@ -5,8 +5,7 @@ import pytest
 
 from drafting.generator import ModelUnavailableError
 from drafting.models import DraftUsage
-from test.drafting.concurrent_requests import start_draft_requests
-from test.drafting.factories import post_draft
+from test.drafting.factories import post_draft, start_draft_requests
 
 pytestmark = [pytest.mark.django_db(transaction=True), pytest.mark.usefixtures("fake_generator")]
 

@@ -1,14 +1,14 @@
 import pytest
 
 from live.notifications import notify_records_changed
-from test.json_server import refuse_connections
+from test.loopback import refuse_connections
 from test.recruiting.payloads import build_record, put_sync
 
 
 @pytest.fixture
 def unreachable_redis(settings):
-    with refuse_connections() as url:
-        config = {"hosts": [url.replace("http:", "redis:")]}
+    with refuse_connections("redis") as url:
+        config = {"hosts": [url]}
         settings.CHANNEL_LAYERS = {
             "default": {"BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer", "CONFIG": config}
         }

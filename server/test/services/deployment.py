@@ -12,8 +12,8 @@ import httpx
 from aiosmtpd.controller import Controller
 
 from test.accounts.sign_in_mail import parse_sign_in_mail
+from test.loopback import LOOPBACK_ADDRESS
 from test.processes import (
-    LOOPBACK_ADDRESS,
     WAIT_TIMEOUT_SECONDS,
     find_free_port,
     get_active_database_url,

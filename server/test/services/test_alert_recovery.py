@@ -1,25 +1,17 @@
 import pytest
-import redis
-from django.conf import settings
 
 from test.alerts.factories import AlertFactory, create_recipient
-from test.json_server import refuse_connections
+from test.loopback import refuse_connections
 from test.processes import WAIT_TIMEOUT_SECONDS, run_module, wait_until
 from test.services.deployment import WORKER_ARGUMENTS
 
 pytestmark = [pytest.mark.services, pytest.mark.django_db(transaction=True)]
 
 
-@pytest.fixture(scope="module")
-def redis_url():
-    redis.Redis.from_url(settings.REDIS_URL).ping()
-    return settings.REDIS_URL
-
-
 def publish_while_redis_is_down(deployment, alert):
     code = f"from alerts.publishing import publish_alerts; publish_alerts(alert_ids=['{alert.id}'])"
-    with refuse_connections() as url:
-        environment = {**deployment.environment, "REDIS_URL": url.replace("http:", "redis:")}
+    with refuse_connections("redis") as url:
+        environment = {**deployment.environment, "REDIS_URL": url}
         with run_module(["django", "shell", "--command", code], environment=environment) as process:
             assert process.wait(WAIT_TIMEOUT_SECONDS) == 0
 

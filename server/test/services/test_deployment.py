@@ -2,7 +2,6 @@ import json
 
 import pytest
 import redis
-from django.conf import settings
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
@@ -18,12 +17,6 @@ from test.services.deployment import WORKER_ARGUMENTS
 pytestmark = [pytest.mark.services, pytest.mark.django_db(transaction=True)]
 
 PRIVATE_TEXT = "Text that only the player may read"
-
-
-@pytest.fixture(scope="module")
-def redis_url():
-    redis.Redis.from_url(settings.REDIS_URL).ping()
-    return settings.REDIS_URL
 
 
 @pytest.fixture(scope="module", autouse=True)

@@ -2,7 +2,7 @@ import pytest
 
 from accounts.sessions import create_session
 from accounts.tasks import send_pending_sign_in_emails
-from test.json_server import refuse_connections
+from test.loopback import refuse_connections
 from test.recruiting.payloads import build_record
 
 pytestmark = [pytest.mark.services, pytest.mark.django_db(transaction=True)]
@@ -10,8 +10,8 @@ pytestmark = [pytest.mark.services, pytest.mark.django_db(transaction=True)]
 
 @pytest.fixture(scope="module")
 def redis_url():
-    with refuse_connections() as url:
-        yield url.replace("http:", "redis:")
+    with refuse_connections("redis") as url:
+        yield url
 
 
 def test_sign_in_request_is_accepted(deployment):

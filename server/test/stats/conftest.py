@@ -1,7 +1,4 @@
-from io import StringIO
-
 import pytest
-from django.core.management import call_command
 
 from test.directory.factories import ProgramFactory
 from test.stats.ncaa_files import NCAA_ID, write_default_files
@@ -18,24 +15,14 @@ def source_directory(tmp_path, program):
 
 
 @pytest.fixture
-def run_command(db):
-    def run(*arguments):
-        output = StringIO()
-        call_command(*arguments, stdout=output)
-        return output.getvalue()
-
-    return run
-
-
-@pytest.fixture
 def fetch_stats(owner_client, program):
     return lambda **query: owner_client.get(f"/programs/{program.id}/stats", query).json()
 
 
 @pytest.fixture
 def fetch_level(owner_client):
-    def fetch(division, **query):
+    def fetch_division(division, **query):
         levels = owner_client.get("/stats/levels", query).json()["results"]
         return next(level for level in levels if level["division"] == division)
 
-    return fetch
+    return fetch_division

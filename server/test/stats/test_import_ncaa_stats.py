@@ -6,13 +6,14 @@ from django.core.management import CommandError
 from django.db import DatabaseError
 
 from stats.models import PlayerStat, TeamSeason
+from test.commands import run_command
 from test.directory.factories import ProgramFactory
 from test.stats.factories import create_roster
 from test.stats.ncaa_files import BATTING_2024, BATTING_2025, PITCHING_2024, PITCHING_2025, ROSTER_2025, write_ncaa_file
 
 
 @pytest.fixture
-def import_files(source_directory, run_command):
+def import_files(source_directory):
     """Overwrite the default files with `rows_by_file`, run the import and return its output."""
 
     def run(rows_by_file=None):

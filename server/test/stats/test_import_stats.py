@@ -2,6 +2,7 @@ import pytest
 from django.core.management import CommandError
 
 from stats.models import PlayerStat, TeamSeason
+from test.commands import run_command
 from test.stats.factories import build_hitter, create_roster
 
 HEADER = "program,season,source,jersey,position,class,ab,h,2b,3b,hr,bb,hbp,sf,sb,ip,h_allowed,er,bb_allowed,k"
@@ -14,7 +15,7 @@ def change_cell(row, column, text):
 
 
 @pytest.fixture
-def import_lines(tmp_path, run_command, program):
+def import_lines(tmp_path, program):
     def run(lines, *options):
         path = tmp_path / "stats.csv"
         path.write_text("\n".join(lines), encoding="utf-8")

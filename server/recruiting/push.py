@@ -5,6 +5,7 @@ from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from accounts.models import User
+from core.limits import MAX_TOMBSTONES_PER_ACCOUNT
 from recruiting.conflicts import Resolution, StoredState, resolve_changes
 from recruiting.models import Tombstone, VersionedRow
 from recruiting.records import MODELS_BY_TYPE, Change, RecordKey, get_tombstones, get_user_records, group_ids_by_type
@@ -20,6 +21,8 @@ def push_changes(*, locked_user: User, changes: Sequence[Change]) -> Resolution:
         locked_user.sync_version += len(resolution.accepted_changes)
         locked_user.record_count = resolution.record_count
         locked_user.save(update_fields=["sync_version", "record_count"])
+    if any(change.values is None for change in resolution.accepted_changes):
+        _delete_excess_tombstones(locked_user.id)
     return resolution
 
 
@@ -69,3 +72,10 @@ def _build_row(user_id: UUID, version: int, change: Change) -> VersionedRow:
             user_id=user_id, version=version, record_type=record_type, id=record_id, updated_at=change.updated_at
         )
     return MODELS_BY_TYPE[record_type](user_id=user_id, version=version, **change.values)
+
+
+def _delete_excess_tombstones(user_id: UUID) -> None:
+    """Delete the oldest tombstones over the limit. Refusing a deletion instead would leave a full account full."""
+    tombstones = Tombstone.objects.filter(user_id=user_id)
+    excess_versions = tombstones.order_by("-version").values("version")[MAX_TOMBSTONES_PER_ACCOUNT:]
+    tombstones.filter(version__in=excess_versions).delete()

@@ -82,3 +82,28 @@ def test_record_count_excludes_edits_and_tombstones(owner, owner_client):
     sync_records(owner_client, offers=[{**OFFER, "updatedAt": 2_000}], deletions=deletions)
 
     assert User.objects.get(id=owner.id).record_count == 1
+
+
+@pytest.fixture
+def limit_of_two_tombstones(monkeypatch):
+    monkeypatch.setattr("recruiting.push.MAX_TOMBSTONES_PER_ACCOUNT", 2)
+
+
+def build_deletions(count):
+    return [build_deletion("drafts", draft, 2_000) for draft in build_records("drafts", count)]
+
+
+@pytest.mark.parametrize("deletion_count", [2, 3, 5])
+def test_account_keeps_only_its_latest_tombstones(owner_client, limit_of_two_tombstones, deletion_count):
+    deletions = build_deletions(deletion_count)
+
+    assert push_and_pull(owner_client, deletions=deletions)["deletions"] == deletions[-2:]
+
+
+def test_tombstone_limit_is_per_account(owner_client, other_client, limit_of_two_tombstones):
+    deletions = build_deletions(2)
+    sync_records(owner_client, deletions=deletions)
+
+    sync_records(other_client, deletions=build_deletions(5))
+
+    assert sync_records(owner_client)["deletions"] == deletions

@@ -21,7 +21,7 @@ def test_deletion_query_count_is_constant(owner_client, django_assert_num_querie
     logs = build_records("contactLogs", record_count)
     sync_records(owner_client, contactLogs=logs)
 
-    with django_assert_num_queries(10):
+    with django_assert_num_queries(11):
         sync_records(owner_client, deletions=[build_deletion("contactLogs", log, 2_000) for log in logs])
 
 

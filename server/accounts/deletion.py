@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from accounts import apple_client
 from accounts.models import DeletedAccountToken, SignInToken, User
+from accounts.sessions import delete_sessions
 from live.notifications import notify_sessions_revoked
 
 logger = logging.getLogger(__name__)
@@ -16,10 +17,8 @@ def delete_account(*, user: User) -> None:
     if user.email is not None:
         SignInToken.objects.filter(email=user.email).delete()
     User.objects.filter(id=user.id).update(deleted_at=timezone.now(), email=None, apple_subject=None)
-    DeletedAccountToken.objects.bulk_create(
-        [DeletedAccountToken(token_hash=session.token_hash) for session in user.sessions.all()]
-    )
-    user.sessions.all().delete()
+    token_hashes = delete_sessions(user.sessions.all())
+    DeletedAccountToken.objects.bulk_create(DeletedAccountToken(token_hash=token_hash) for token_hash in token_hashes)
     notify_sessions_revoked(user_id=user.id)
 
 

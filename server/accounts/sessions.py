@@ -3,6 +3,8 @@ import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 
+from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework import status
 
@@ -35,8 +37,17 @@ def create_session(*, user: User) -> IssuedSession:
 
 
 def revoke_session(*, session: Session) -> None:
-    session.delete()
+    delete_sessions(Session.objects.filter(id=session.id))
     notify_sessions_revoked(user_id=session.user_id)
+
+
+@transaction.atomic
+def delete_sessions(sessions: QuerySet[Session]) -> list[str]:
+    """Delete `sessions` with their push tokens, and return their token hashes."""
+    # Without the lock, a push token that is being registered would escape the cascade and fail its foreign key.
+    token_hashes = list(sessions.select_for_update().values_list("token_hash", flat=True))
+    Session.objects.filter(token_hash__in=token_hashes).delete()
+    return token_hashes
 
 
 def authenticate_token(token: str) -> Session:

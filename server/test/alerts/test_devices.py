@@ -2,6 +2,7 @@ import pytest
 
 from alerts.models import Device
 from test.accounts.factories import create_user_client
+from test.concurrency import run_during_transaction
 
 TOKEN = "ExponentPushToken[first]"
 OTHER_TOKEN = "ExponentPushToken[second]"
@@ -52,3 +53,11 @@ def test_delete_removes_only_current_device(owner, owner_client):
 
 def test_delete_without_device_succeeds(owner_client):
     assert owner_client.delete("/devices/current").status_code == 204
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize("path", ["/auth/session", "/account"])
+def test_session_that_ends_during_registration_leaves_no_device(owner_client, path):
+    run_during_transaction(lambda: register_token(owner_client, TOKEN), lambda: owner_client.delete(path))
+
+    assert list_registrations() == []

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import cache
+from typing import Any
 
 import httpx
 import jwt
@@ -38,37 +39,25 @@ def is_apple_configured() -> bool:
 
 
 def verify_identity_token(*, identity_token: str, nonce: str) -> AppleIdentity:
-    try:
-        claims = jwt.decode(
-            identity_token,
-            _get_key_client(settings.APPLE_API_URL).get_signing_key_from_jwt(identity_token),
-            algorithms=["RS256"],
-            issuer=APPLE_ISSUER,
-            audience=settings.APPLE_BUNDLE_ID,
-            leeway=CLOCK_SKEW_LEEWAY,
-            options={"require": ["exp", "sub", "nonce"]},
-        )
-    except (jwt.PyJWKClientConnectionError, jwt.PyJWKSetError, OSError, ValueError) as error:
-        raise AppleUnavailableError(f"The key set could not be fetched: {error}") from error
-    except jwt.PyJWTError as error:
-        raise InvalidAppleCredentialError(type(error).__name__) from error
-
-    if not constant_time_compare(claims["nonce"], hash_token(nonce)):
+    claims = _decode_identity_token(identity_token)
+    if not constant_time_compare(claims.get("nonce", ""), hash_token(nonce)):
         raise InvalidAppleCredentialError("The nonce claim does not match.")
     # Apple sends email_verified as a boolean or as a string.
     is_verified = claims.get("email_verified") in (True, "true") and claims.get("email")
     return AppleIdentity(subject=claims["sub"], verified_email=claims["email"].lower() if is_verified else None)
 
 
-def exchange_authorization_code(authorization_code: str) -> str:
-    """Return the refresh token. Apple accepts a code once, so this also refuses a replayed request."""
+def exchange_authorization_code(*, authorization_code: str, subject: str) -> str:
+    """Return the refresh token of `subject`. Apple accepts a code once, so this also refuses a replayed request."""
     response = _post_form("/auth/token", {"grant_type": "authorization_code", "code": authorization_code})
     try:
         body = response.json()
     except ValueError:
         body = None
     match body:
-        case {"refresh_token": str(refresh_token)}:
+        case {"refresh_token": str(refresh_token), "id_token": str(identity_token)}:
+            if _decode_identity_token(identity_token)["sub"] != subject:
+                raise InvalidAppleCredentialError("The authorization code was issued to another subject.")
             return refresh_token
         case {"error": "invalid_grant"}:
             raise InvalidAppleCredentialError("The authorization code was refused.")
@@ -80,6 +69,23 @@ def revoke_refresh_token(refresh_token: str) -> None:
     response = _post_form("/auth/revoke", {"token": refresh_token, "token_type_hint": "refresh_token"})
     if not response.is_success:
         raise AppleUnavailableError(f"/auth/revoke returned status {response.status_code}.")
+
+
+def _decode_identity_token(identity_token: str) -> dict[str, Any]:
+    try:
+        return jwt.decode(
+            identity_token,
+            _get_key_client(settings.APPLE_API_URL).get_signing_key_from_jwt(identity_token),
+            algorithms=["RS256"],
+            issuer=APPLE_ISSUER,
+            audience=settings.APPLE_BUNDLE_ID,
+            leeway=CLOCK_SKEW_LEEWAY,
+            options={"require": ["exp", "sub"]},
+        )
+    except (jwt.PyJWKClientConnectionError, jwt.PyJWKSetError, OSError, ValueError) as error:
+        raise AppleUnavailableError(f"The key set could not be fetched: {error}") from error
+    except jwt.PyJWTError as error:
+        raise InvalidAppleCredentialError(type(error).__name__) from error
 
 
 @cache

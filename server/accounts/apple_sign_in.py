@@ -17,7 +17,9 @@ def sign_in_with_apple(*, identity_token: str, authorization_code: str, nonce: s
         raise _build_unavailable_error()
     try:
         identity = apple_client.verify_identity_token(identity_token=identity_token, nonce=nonce)
-        refresh_token = apple_client.exchange_authorization_code(authorization_code)
+        refresh_token = apple_client.exchange_authorization_code(
+            authorization_code=authorization_code, subject=identity.subject
+        )
     except apple_client.AppleUnavailableError as error:
         logger.warning("Sign in with Apple is unavailable: %s", error)
         raise _build_unavailable_error() from error

@@ -24,7 +24,7 @@ NONCE = "raw-nonce"
 
 class AppleServer:
     def __init__(self):
-        self.unused_codes = set()
+        self.identity_tokens_by_code = {}
         self.refresh_tokens = []
         self.revoked_tokens = []
         self.failing_paths = set()
@@ -43,9 +43,9 @@ class AppleServer:
         }
         present_claims = {name: value for name, value in claims.items() if value is not None}
         code = secrets.token_hex()
-        self.unused_codes.add(code)
         signing_key = key and jwt.Key.load(key, algorithm)
         identity_token = jwt.encode(present_claims, signing_key, algorithm=algorithm, headers={"kid": key_id})
+        self.identity_tokens_by_code[code] = identity_token
         return {"identityToken": identity_token, "authorizationCode": code, "nonce": NONCE}
 
     def handle_request(self, request):
@@ -60,11 +60,11 @@ class AppleServer:
         if request.path == "/auth/revoke":
             self.revoked_tokens.append(form["token"])
             return LoopbackResponse()
-        if form["grant_type"] != "authorization_code" or form["code"] not in self.unused_codes:
+        if form["grant_type"] != "authorization_code" or form["code"] not in self.identity_tokens_by_code:
             return LoopbackResponse({"error": "invalid_grant"}, 400)
-        self.unused_codes.remove(form["code"])
+        identity_token = self.identity_tokens_by_code.pop(form["code"])
         self.refresh_tokens.append(secrets.token_hex())
-        return LoopbackResponse({"token_type": "Bearer", "refresh_token": self.refresh_tokens[-1]})
+        return LoopbackResponse({"id_token": identity_token, "refresh_token": self.refresh_tokens[-1]})
 
 
 def is_client_authentic(form):

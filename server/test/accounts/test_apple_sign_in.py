@@ -95,6 +95,13 @@ def test_replayed_credential_is_refused(apple_server):
     assert post_credential(credential)["code"] == "apple_credential_invalid"
 
 
+def test_identity_token_is_refused_with_the_code_of_another_subject(apple_server):
+    other_code = apple_server.issue_credential(sub="other")["authorizationCode"]
+    credential = {**apple_server.issue_credential(), "authorizationCode": other_code}
+
+    assert post_credential(credential)["code"] == "apple_credential_invalid"
+
+
 @pytest.mark.parametrize("path", ["/auth/keys", "/auth/token"])
 def test_apple_outage_is_reported_as_unavailable(apple_server, path):
     apple_server.failing_paths.add(path)

@@ -30,9 +30,19 @@ def get_name_key(name: str) -> str:
 
 
 def are_names_similar(name: str, other_name: str) -> bool:
-    """Return whether each word of the shorter name resembles a word of the other, in any order."""
-    shorter_words, longer_words = sorted((split_words(name), split_words(other_name)), key=len)
-    return all(any(_are_words_similar(word, other) for other in longer_words) for word in shorter_words)
+    """Return whether the names have the same words, or each word of the shorter resembles a different one, in order."""
+    shorter_words, longer_words = sorted((_split_name(name), _split_name(other_name)), key=len)
+    if sorted(shorter_words) == sorted(longer_words):
+        return True
+    # Each search resumes after the previous match, so "John" and "Johnson" cannot both match one "Johnson".
+    remaining_words = iter(longer_words)
+    return all(any(_are_words_similar(word, other) for other in remaining_words) for word in shorter_words)
+
+
+def _split_name(name: str) -> list[str]:
+    """Return the words of `name`, with "Smith, John" in the order of "John Smith"."""
+    before_comma, _, after_comma = name.partition(",")
+    return split_words(after_comma) + split_words(before_comma)
 
 
 def _has_same_name(member: StaffMember, values: FieldValues) -> bool:

@@ -45,6 +45,9 @@ def test_repeated_import_creates_no_second_alert():
         "JOHN SMÍTH,Head Coach",
         "John A. Smith,Head Coach",
         '"Smith, John",Head Coach',
+        '"Smith, Jon",Head Coach',
+        '"John Smith, Jr.",Head Coach',
+        "Smith John,Head Coach",
         "Johnny Smith,Head Coach",
         "Jack Smith,Head Coach,jsmith@example.edu",
         "John Smith,Head Baseball Coach,coach@example.edu",
@@ -70,6 +73,18 @@ def test_replacement_creates_one_alert(name, email):
     import_coaches(f"{name},Head Coach,{email}")
 
     assert list_alerts() == [("John Smith", name)]
+
+
+@pytest.mark.parametrize(
+    ("old_name", "new_name"),
+    [("John Johnson", "Mark Johnson"), ("Rob Roberts", "Rob Carter"), ("Will Johnson", "John Williams")],
+)
+def test_first_name_that_starts_a_surname_does_not_hide_a_replacement(old_name, new_name):
+    import_coaches(f"{old_name},Head Coach")
+
+    import_coaches(f"{new_name},Head Coach")
+
+    assert list_alerts() == [(old_name, new_name)]
 
 
 def test_team_email_address_does_not_hide_a_replacement():

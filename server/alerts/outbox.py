@@ -6,7 +6,7 @@ from datetime import timedelta
 from itertools import islice
 from time import sleep
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.utils import timezone
 
 from alerts.audience import get_recipient_devices, get_recipient_ids
@@ -20,13 +20,13 @@ from alerts.push_client import (
     SendResult,
     load_push_client,
 )
+from core.locks import try_acquire_transaction_lock
 from live.notifications import notify_alerts_changed
 
 logger = logging.getLogger(__name__)
 
 # Expo accepts 600 a second. Any one second holds at most this many plus one full batch.
 MESSAGES_PER_SECOND = 500
-SENDER_LOCK_ID = 7_001
 SOCKET_BATCH_SIZE = 500
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_RETRY_DELAY = timedelta(hours=1)
@@ -42,21 +42,20 @@ def notify_open_sockets() -> None:
 
 
 def send_due_publications() -> None:
+    """Send until nothing is due, or return at once if another worker is sending.
+
+    With one sender no batch is sent twice, the rate limit holds, and the other workers stay free for sign-in emails.
+    """
     client = load_push_client()
     while True:
         with transaction.atomic():
-            acquire_sender_lock()
+            if not try_acquire_transaction_lock("push-sender"):
+                return
             due_publications = Publication.objects.filter(due_at__lte=timezone.now()).select_related("program")
             publication = due_publications.order_by("pk").first()
             if publication is None:
                 return
             send_next_batch(client, publication)
-
-
-def acquire_sender_lock() -> None:
-    """Let one worker send at a time, so that no batch is sent twice and the rate limit holds across workers."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(%s)", [SENDER_LOCK_ID])
 
 
 def send_next_batch(client: PushClient, publication: Publication) -> None:

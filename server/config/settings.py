@@ -173,6 +173,7 @@ CELERY_BEAT_SCHEDULE = {
         "alerts.tasks.check_push_receipts": timedelta(minutes=5),
         "analytics.tasks.delete_expired_events": timedelta(hours=1),
         "maintenance.tasks.process_queued_uploads": timedelta(minutes=1),
+        "maintenance.tasks.delete_expired_uploads": timedelta(hours=1),
     }.items()
 }
 

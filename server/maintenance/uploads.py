@@ -3,6 +3,7 @@ from dataclasses import asdict
 
 from django.db import transaction
 
+from core.locks import try_acquire_transaction_lock
 from directory.program_import import import_programs
 from maintenance.event_import import import_events
 from maintenance.models import Upload, UploadKind, UploadStatus
@@ -23,9 +24,10 @@ IMPORTERS: dict[str, Importer] = {
 
 @transaction.atomic
 def process_next_upload() -> bool:
-    """Run the oldest queued upload that no other worker is running, and store its result. Return whether one ran."""
-    queued_uploads = Upload.objects.filter(status=UploadStatus.QUEUED).order_by("id")
-    upload = queued_uploads.select_for_update(skip_locked=True).first()
+    """Run the oldest queued upload, unless another worker is running one. Return whether it ran."""
+    if not try_acquire_transaction_lock("upload-queue"):
+        return False
+    upload = Upload.objects.filter(status=UploadStatus.QUEUED).order_by("id").first()
     if upload is None:
         return False
 

@@ -8,6 +8,7 @@ from django.db import connection, transaction
 from django.db.models import QuerySet
 from django.template.defaultfilters import pluralize
 
+from core.locks import acquire_transaction_lock
 from stats.lines import HittingLine, PitchingLine
 from stats.models import SAMPLE_SOURCE, LevelSummary, PlayerStat, TeamSeason
 from stats.rosters import Player, Roster
@@ -66,9 +67,8 @@ def refresh_levels(*, levels: set[Level]) -> None:
 
 
 def _lock_summaries() -> None:
-    """Block other writers until commit, since each would summarize without the other's rows. Readers continue."""
-    with connection.cursor() as cursor:
-        cursor.execute(f"LOCK TABLE {LevelSummary._meta.db_table} IN EXCLUSIVE MODE")
+    """Block other writers until commit, since each would summarize without the other's rows."""
+    acquire_transaction_lock("level-summaries")
 
 
 def _build_team_season(roster: Roster) -> TeamSeason:

@@ -4,12 +4,12 @@ from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import IO, Protocol
 
-from django.db import connection, transaction
+from django.db import transaction
 
+from core.locks import acquire_transaction_lock
 from tables.errors import quote_value
 
 MAX_LISTED_CHANGES_PER_ACTION = 200
-IMPORT_LOCK_ID = 1
 
 
 class Action(StrEnum):
@@ -65,9 +65,8 @@ class Importer(Protocol):
 @transaction.atomic
 def run_import(*, importer: Importer, file: IO[bytes], dry_run: bool = False) -> ImportReport:
     """Run `importer` in one transaction. A dry run makes the same writes and rolls them back."""
-    with connection.cursor() as cursor:
-        # Without the lock, two concurrent imports of one file would both add its new rows.
-        cursor.execute("SELECT pg_advisory_xact_lock(%s)", [IMPORT_LOCK_ID])
+    # Without the lock, two concurrent imports of one file would both add its new rows.
+    acquire_transaction_lock("import")
     report = importer(file=file)
     transaction.set_rollback(dry_run)
     return report

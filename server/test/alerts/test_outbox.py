@@ -9,7 +9,7 @@ from alerts.models import Device, Publication
 from alerts.tasks import send_pending_pushes
 from test.alerts.factories import PublicationFactory, create_recipient, create_recipient_tokens
 from test.alerts.push_server import build_request_error
-from test.concurrency import run_concurrently
+from test.concurrency import run_concurrently, run_during_transaction
 from test.loopback import LoopbackResponse, refuse_connections
 
 SERVER_ERROR = build_request_error(500, "INTERNAL_SERVER_ERROR")
@@ -166,3 +166,8 @@ def test_concurrent_workers_send_each_push_once(program, push_server):
     run_concurrently([send_pending_pushes] * 4)
 
     assert push_server.accepted_tokens == tokens
+
+
+@pytest.mark.django_db(transaction=True)
+def test_second_worker_does_not_wait_for_sending_worker():
+    assert not run_during_transaction(outbox.send_due_publications, outbox.send_due_publications).was_blocked

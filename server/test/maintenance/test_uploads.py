@@ -1,3 +1,4 @@
+from datetime import timedelta
 from pathlib import Path
 
 import pytest
@@ -8,13 +9,15 @@ from pytest_django.asserts import assertContains, assertNotContains
 
 from directory.models import StaffMember
 from maintenance.models import Upload, UploadKind
-from maintenance.tasks import process_queued_uploads
+from maintenance.tasks import delete_expired_uploads, process_queued_uploads
+from maintenance.uploads import process_next_upload
+from test.concurrency import run_during_transaction
 from test.directory.factories import ProgramFactory
+from test.maintenance.factories import STAFF_FILE, UploadFactory
 
 pytestmark = pytest.mark.usefixtures("program")
 
 UPLOADS_URL = "/admin/maintenance/upload"
-STAFF_FILE = b"program,name,title\nlake-tx,Pat Lee,Head Coach\n"
 
 
 def post_file(client, content=STAFF_FILE, *, kind="staff", dry_run=False):
@@ -120,3 +123,29 @@ def test_unreadable_upload_does_not_block_the_next(admin_client):
     process_queued_uploads()
 
     assert list(Upload.objects.order_by("id").values_list("status", flat=True)) == ["failed", "imported"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_second_worker_does_not_wait_for_a_running_import():
+    UploadFactory.create_batch(2)
+
+    assert not run_during_transaction(process_next_upload, process_queued_uploads).was_blocked
+
+
+def test_cleanup_deletes_uploads_after_90_days(clock):
+    UploadFactory()
+    clock.shift(timedelta(days=90))
+    recent_upload = UploadFactory()
+
+    delete_expired_uploads()
+
+    assert list(Upload.objects.all()) == [recent_upload]
+
+
+def test_cleanup_deletes_the_stored_file(clock):
+    storage_path = UploadFactory().file.name
+    clock.shift(timedelta(days=90))
+
+    delete_expired_uploads()
+
+    assert not default_storage.exists(storage_path)

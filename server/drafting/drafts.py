@@ -9,8 +9,16 @@ from rest_framework import status
 
 from accounts.models import User
 from core.errors import ApiError
+from core.limits import MAX_BODY_LENGTH, MAX_TEXT_LENGTH
 from drafting.fact_check import find_unsupported_claims, replace_unsupported_claims
-from drafting.generator import DraftGenerator, DraftText, GenerationError, ModelUnavailableError, load_generator
+from drafting.generator import (
+    DraftGenerator,
+    DraftText,
+    GenerationError,
+    InvalidModelResponseError,
+    ModelUnavailableError,
+    load_generator,
+)
 from drafting.prompt import Prompt
 from drafting.quota import reserve_draft
 from recruiting.choices import Channel
@@ -59,10 +67,13 @@ def generate_checked_draft(generator: DraftGenerator, prompt: Prompt) -> DraftTe
         # When the retry fails, the first draft with placeholders is still more useful than an error.
         with suppress(GenerationError):
             draft = generate_for_channel(generator, replace(prompt, is_retry=True))
-    return DraftText(
+    checked_draft = DraftText(
         subject=replace_unsupported_claims(draft.subject, prompt.facts),
         body=replace_unsupported_claims(draft.body, prompt.facts),
     )
+    if len(checked_draft.subject) > MAX_TEXT_LENGTH or len(checked_draft.body) > MAX_BODY_LENGTH:
+        raise InvalidModelResponseError("With placeholders, the draft exceeds the length limits of a synced draft")
+    return checked_draft
 
 
 def generate_for_channel(generator: DraftGenerator, prompt: Prompt) -> DraftText:

@@ -76,3 +76,14 @@ def test_prompt_and_draft_are_not_logged(owner_client, caplog):
     post_draft(owner_client)
 
     assert "Alex" not in caplog.text
+
+
+@pytest.mark.parametrize(
+    "draft",
+    [DraftText(subject="95 ".ljust(200, "a"), body="Hello"), DraftText(subject="", body="95 ".ljust(20_000, "a"))],
+    ids=["subject", "body"],
+)
+def test_draft_that_placeholders_lengthen_past_the_sync_limit_is_refused(owner_client, fake_generator, draft):
+    fake_generator.results = [draft, draft]
+
+    assert post_draft(owner_client).status_code == 502

@@ -104,14 +104,17 @@ def parse_rows(rows: Iterable[Row], parse_row: Callable[[Row], T]) -> list[T]:
     """Return `parse_row` of each row, or raise one TableError with the issues of all rows, up to MAX_ISSUE_COUNT."""
     results: list[T] = []
     issues: list[TableIssue] = []
-    for row in rows:
-        try:
-            results.append(parse_row(row))
-        except TableError as error:
-            issues += error.issues
-        if len(issues) >= MAX_ISSUE_COUNT:
-            issues.append(TableIssue(f"Rows after row {row.number} were not checked."))
-            break
+    try:
+        for row in rows:
+            try:
+                results.append(parse_row(row))
+            except TableError as cell_error:
+                issues += cell_error.issues
+            if len(issues) >= MAX_ISSUE_COUNT:
+                issues.append(TableIssue(f"Rows after row {row.number} were not checked."))
+                break
+    except TableError as read_error:
+        issues += read_error.issues
     if issues:
         raise TableError(issues)
     if not results:

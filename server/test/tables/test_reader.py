@@ -103,6 +103,13 @@ def test_rejects_an_unclosed_quotation_mark():
     assert read_issues(b'name,home_runs\n"Pat,7\nSam,8\n')[0].startswith("Row 2: The row is not valid CSV")
 
 
+@pytest.mark.parametrize("malformed_row", [b"Sam,1,250", b'"Sam,8'])
+def test_malformed_row_keeps_the_issues_of_earlier_rows(malformed_row):
+    issues = read_issues(b"name,home_runs\nPat,many\n" + malformed_row)
+
+    assert [issue[:5] for issue in issues] == ["Row 2", "Row 3"]
+
+
 def test_stops_checking_at_the_issue_limit():
     issues = read_issues(b"name,home_runs\n" + b"Pat,x\n" * 500)
 

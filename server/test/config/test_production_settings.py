@@ -9,10 +9,10 @@ from accounts.models import Maintainer, User
 from test.production import PRODUCTION_ENVIRONMENT
 
 
-def run_python(*arguments, omitted_variable=None):
+def run_python(*arguments, omitted_variable=None, **overrides):
     environment = {name: value for name, value in PRODUCTION_ENVIRONMENT.items() if name != omitted_variable}
     return subprocess.run(
-        [sys.executable, *arguments], cwd=settings.BASE_DIR, env=environment, capture_output=True, text=True
+        [sys.executable, *arguments], cwd=settings.BASE_DIR, env=environment | overrides, capture_output=True, text=True
     )
 
 
@@ -34,6 +34,12 @@ def test_missing_variable_stops_the_start_by_name(name):
     result = run_python("-c", "import config.settings", omitted_variable=name)
 
     assert f"Set the {name} environment variable" in result.stderr
+
+
+def test_public_url_without_a_scheme_stops_the_start_by_name():
+    result = run_python("-c", "import config.settings", PUBLIC_URL="api.leadoff.invalid")
+
+    assert "PUBLIC_URL is 'api.leadoff.invalid'" in result.stderr
 
 
 def test_no_dev_route_resolves(description):

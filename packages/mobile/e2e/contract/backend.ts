@@ -55,6 +55,7 @@ export async function putSync(client: AxiosInstance, request: Partial<SyncReques
 export const test = baseTest.extend<{ backendName: BackendName; backend: Backend; email: string; ownerClient: AxiosInstance }>({
     backendName: ['Django', { option: true }],
     backend: ({ backendName }, provide) => provide(BACKEND_FACTORIES[backendName]()),
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern as the first parameter.
     email: ({}, provide) => provide(createEmail()),
     ownerClient: async ({ backend, email }, provide) => provide(await createSignedInClient(backend, email)),
 });

@@ -4,23 +4,21 @@ import { Row } from '@/components/common/Row';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { formatInteger } from '@/domain/text';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectContactLogs, selectDrafts, selectOffers, selectPipelineEntries } from '@/state/records/recordSelectors';
+import { selectContactLogs, selectOffers, selectPipelineEntries } from '@/state/records/recordSelectors';
 
 export function RecordCounts() {
     const entries = useAppSelector(selectPipelineEntries);
     const logs = useAppSelector(selectContactLogs);
     const offers = useAppSelector(selectOffers);
-    const drafts = useAppSelector(selectDrafts);
 
     return (
         <>
             <SectionHeader title="On this phone" />
             <Card>
-                <Row gap="xs">
+                <Row>
                     <Figure align="center" label="Schools" value={formatInteger(entries.length)} />
                     <Figure align="center" label="Contacts" value={formatInteger(logs.length)} />
                     <Figure align="center" label="Offers" value={formatInteger(offers.length)} />
-                    <Figure align="center" label="Messages" value={formatInteger(drafts.length)} />
                 </Row>
             </Card>
         </>

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { accountOpened, sessionEnded } from '../session/sessionActions';
 import { DEFAULT_ACCOUNT_PREFERENCES, DEFAULT_DEVICE_PREFERENCES, type Preferences } from './preferences';
+import { accountOpened, sessionEnded } from '../session/sessionActions';
 
 const initialState: Preferences = { ...DEFAULT_DEVICE_PREFERENCES, ...DEFAULT_ACCOUNT_PREFERENCES };
 

@@ -1,5 +1,5 @@
-import type { RecordChange, RecordFields, RecordType } from '@/domain/records';
 import { getKeyedRecordId } from '@/domain/recordIds';
+import type { RecordChange, RecordFields, RecordType } from '@/domain/records';
 import { createMissingEntries } from '@/domain/sync/blankEntries';
 import { createPendingRecord } from '@/domain/sync/localRecords';
 import { getEditTimestamp } from '@/domain/sync/timestamps';

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { StoredAccount } from '../storage/accountStorage';
 import type { Session } from './credentials';
+import type { StoredAccount } from '../storage/accountStorage';
 
 export type SessionEndReason = 'signedOut' | 'deleted' | 'expired' | 'replaced';
 

@@ -7,7 +7,7 @@ import { renderApp } from '@test/renderApp';
 it('switches analytics off', async () => {
     const { store } = await renderApp({ route: '/settings/privacy' });
 
-    fireEvent(screen.getByRole('switch', { name: 'Share anonymous usage' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Share anonymous usage'), 'valueChange', false);
 
     expect(selectPreferences(store.getState()).isAnalyticsEnabled).toBe(false);
 });
@@ -16,7 +16,7 @@ it('withdraws the consent to AI drafts', async () => {
     const { store } = await renderApp({ route: '/settings/privacy' });
     act(() => store.dispatch(updatePreferences({ hasAiConsent: true })));
 
-    fireEvent(screen.getByRole('switch', { name: 'Use my profile for AI drafts' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Use my profile for AI drafts'), 'valueChange', false);
 
     expect(screen.getByText('You’ll be asked before your next draft')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { selectPipelineSchools } from '@/state/pipeline/pipelineSelectors';
+import { moveSchool } from '@/state/pipeline/pipelineThunks';
 import { selectOffers, selectPipelineEntries } from '@/state/records/recordSelectors';
 import { applyRecordChanges, deleteRecord, ensurePipelineEntry, saveRecord, updateRecord } from '@/state/records/recordThunks';
-import { moveSchool } from '@/state/pipeline/pipelineThunks';
 import { ANGELO_STATE, buildContactLog, buildOffer, buildPipelineEntry, ST_EDWARDS, UT_TYLER } from '@test/builders';
 import { startFakeServer } from '@test/fakeServer';
 import { launchSignedInPhone, settleApp, type TestPhone } from '@test/testPhone';

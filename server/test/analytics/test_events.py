@@ -59,3 +59,12 @@ def test_events_are_deleted_after_a_year(api_client, clock):
     delete_expired_events()
 
     assert AnalyticsEvent.objects.get().name == "offer_added"
+
+
+def test_oldest_events_over_the_row_limit_are_deleted(api_client, monkeypatch):
+    monkeypatch.setattr("analytics.tasks.MAX_STORED_ANALYTICS_EVENTS", 2)
+    post_events(api_client, events=[{"name": "app_opened"}, {"name": "signed_in"}, {"name": "offer_added"}])
+
+    delete_expired_events()
+
+    assert set(AnalyticsEvent.objects.values_list("name", flat=True)) == {"signed_in", "offer_added"}

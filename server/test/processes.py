@@ -71,7 +71,7 @@ def run_module(
 @contextmanager
 def run_api_server(*, environment: Mapping[str, str], log_file: IO[str] | None = None) -> Iterator[ApiServer]:
     port = find_free_port()
-    arguments = ["uvicorn", "config.asgi:application", "--host", LOOPBACK_ADDRESS, "--port", str(port)]
+    arguments = ["uvicorn", "config.asgi:application", "--loop=asyncio", f"--host={LOOPBACK_ADDRESS}", f"--port={port}"]
     with run_module(arguments, environment=environment, log_file=log_file) as process:
         wait_until(lambda: process.poll() is not None or _is_listening(port))
         if process.returncode is not None:

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from alerts.models import CoachChangeAlert, Device, Publication
+from core.serializers import convert_to_epoch_milliseconds
 from recruiting.models import PipelineEntry
 
 MAX_LISTED_ALERT_COUNT = 500
@@ -28,7 +29,7 @@ def list_visible_alerts(user: User) -> QuerySet[CoachChangeAlert]:
 
 def get_recipient_ids(publication: Publication) -> QuerySet[PipelineEntry, UUID]:
     entries = PipelineEntry.objects.filter(
-        program_id=publication.program_id, created_at__lte=int(publication.published_at.timestamp() * 1000)
+        program_id=publication.program_id, created_at__lte=convert_to_epoch_milliseconds(publication.published_at)
     )
     return entries.values_list("user_id", flat=True)
 

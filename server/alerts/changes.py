@@ -20,8 +20,8 @@ def record_staff_changes(
 
     `departed` became inactive, `joined` became active, and `promoted` moved into the head or recruiting role.
     """
-    reactivated_ids = delete_unpublished_departures(joined)
-    arrivals = [member for member in filter_announced_arrivals(joined) if member.pk not in reactivated_ids]
+    reactivated_ids = _delete_unpublished_departures(joined)
+    arrivals = [member for member in _filter_announced_arrivals(joined) if member.pk not in reactivated_ids]
     unreplaced: defaultdict[tuple[str, str], list[StaffMember]] = defaultdict(list)
     for member in departed:
         unreplaced[member.program_id, member.role].append(member)
@@ -35,7 +35,7 @@ def record_staff_changes(
     return CoachChangeAlert.objects.bulk_create(alerts)
 
 
-def delete_unpublished_departures(joined: Sequence[StaffMember]) -> set[UUID]:
+def _delete_unpublished_departures(joined: Sequence[StaffMember]) -> set[UUID]:
     """Undo the alerts of deactivations that were reverted before publication, and return those staff members' ids."""
     alerts = CoachChangeAlert.objects.filter(published_at=None, old_staff__in=joined, new_staff=None)
     staff_ids = set(alerts.values_list("old_staff_id", flat=True))
@@ -43,7 +43,7 @@ def delete_unpublished_departures(joined: Sequence[StaffMember]) -> set[UUID]:
     return staff_ids
 
 
-def filter_announced_arrivals(joined: Sequence[StaffMember]) -> list[StaffMember]:
+def _filter_announced_arrivals(joined: Sequence[StaffMember]) -> list[StaffMember]:
     """Keep head and recruiting coaches, except at a program whose first staff list this is."""
     earlier_staff = StaffMember.objects.filter(program_id__in={member.program_id for member in joined}).exclude(
         pk__in=[member.pk for member in joined]
@@ -63,7 +63,7 @@ def build_arrival_alert(
         program_id=member.program_id,
         old_staff=predecessor,
         new_staff=member,
-        title=format_title("new {}", member),
+        title=_format_title("new {}", member),
         message=message,
     )
 
@@ -72,12 +72,12 @@ def build_departure_alert(member: StaffMember) -> CoachChangeAlert:
     return CoachChangeAlert(
         program_id=member.program_id,
         old_staff=member,
-        title=format_title("{} left", member),
+        title=_format_title("{} left", member),
         message=f"{member.name} is no longer on staff.",
     )
 
 
-def format_title(template: str, member: StaffMember) -> str:
+def _format_title(template: str, member: StaffMember) -> str:
     """Insert the job title of `member` into `template` in sentence case. Acronyms keep their case."""
     job_title = " ".join(word.lower() if word.istitle() else word for word in member.title.split())
     return Truncator(capfirst(template.format(job_title or "coach"))).chars(MAX_TEXT_LENGTH)

@@ -18,12 +18,12 @@ MALFORMED_RESPONSE_ERRORS = (ValueError, LookupError, TypeError, AttributeError)
 
 class ExpoPushClient:
     def send_message(self, message: PushMessage, push_tokens: Sequence[str]) -> list[SendResult]:
-        response = post_json("send", [build_payload(message, token) for token in push_tokens])
+        response = _post_json("send", [_build_payload(message, token) for token in push_tokens])
         try:
             if response.status_code == httpx.codes.BAD_REQUEST:
                 return self.handle_rejection(response.json()["errors"][0], message, push_tokens)
             return [
-                SendResult(push_token=token, ticket_id=ticket.get("id"), error_code=get_error_code(ticket))
+                SendResult(push_token=token, ticket_id=ticket.get("id"), error_code=_get_error_code(ticket))
                 for token, ticket in zip(push_tokens, response.json()["data"], strict=True)
             ]
         except MALFORMED_RESPONSE_ERRORS as error:
@@ -38,14 +38,14 @@ class ExpoPushClient:
         return [SendResult(push_token=token, error_code=error["code"]) for token in push_tokens]
 
     def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, str | None]:
-        response = post_json("getReceipts", {"ids": ticket_ids})
+        response = _post_json("getReceipts", {"ids": ticket_ids})
         try:
-            return {ticket_id: get_error_code(receipt) for ticket_id, receipt in response.json()["data"].items()}
+            return {ticket_id: _get_error_code(receipt) for ticket_id, receipt in response.json()["data"].items()}
         except MALFORMED_RESPONSE_ERRORS as error:
             raise PushServiceUnavailableError("The getReceipts response does not hold receipts") from error
 
 
-def build_payload(message: PushMessage, push_token: str) -> dict[str, object]:
+def _build_payload(message: PushMessage, push_token: str) -> dict[str, object]:
     return {
         "to": push_token,
         "title": message.title,
@@ -57,23 +57,23 @@ def build_payload(message: PushMessage, push_token: str) -> dict[str, object]:
     }
 
 
-def get_error_code(ticket_or_receipt: dict[str, Any]) -> str | None:
+def _get_error_code(ticket_or_receipt: dict[str, Any]) -> str | None:
     if ticket_or_receipt["status"] == "ok":
         return None
     return str((ticket_or_receipt.get("details") or {}).get("error", "UnknownError"))
 
 
 @cache
-def get_http_client() -> httpx.Client:
+def _get_http_client() -> httpx.Client:
     """Return the process's client, which keeps its connection open between batches."""
     return httpx.Client(timeout=TIMEOUT_SECONDS)
 
 
-def post_json(endpoint: str, payload: object) -> httpx.Response:
+def _post_json(endpoint: str, payload: object) -> httpx.Response:
     """Return a 200 or 400 response. Anything else, a refused EXPO_ACCESS_TOKEN included, is worth a later retry."""
     access_token = settings.EXPO_ACCESS_TOKEN
     try:
-        response = get_http_client().post(
+        response = _get_http_client().post(
             f"{settings.EXPO_PUSH_URL.rstrip('/')}/{endpoint}",
             headers={"Authorization": f"Bearer {access_token}"} if access_token else {},
             json=payload,

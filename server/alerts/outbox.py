@@ -55,26 +55,26 @@ def send_due_publications() -> None:
             publication = due_publications.order_by("pk").first()
             if publication is None:
                 return
-            send_next_batch(client, publication)
+            _send_next_batch(client, publication)
 
 
-def send_next_batch(client: PushClient, publication: Publication) -> None:
+def _send_next_batch(client: PushClient, publication: Publication) -> None:
     unsent_devices = get_recipient_devices(publication).filter(pk__gt=publication.last_device_id).order_by("pk")
     tokens_by_device_id = dict(unsent_devices.values_list("pk", "push_token")[:MAX_MESSAGES_PER_REQUEST])
     if not tokens_by_device_id:
         publication.delete()
         return
     try:
-        results = client.send_message(build_message(publication), list(tokens_by_device_id.values()))
+        results = client.send_message(_build_message(publication), list(tokens_by_device_id.values()))
     except PushServiceUnavailableError as error:
-        schedule_retry(publication, error)
+        _schedule_retry(publication, error)
         return
-    store_results(results)
+    _store_results(results)
     Publication.objects.filter(pk=publication.pk).update(last_device_id=max(tokens_by_device_id), failure_count=0)
     sleep(len(results) / MESSAGES_PER_SECOND)
 
 
-def build_message(publication: Publication) -> PushMessage:
+def _build_message(publication: Publication) -> PushMessage:
     return PushMessage(
         title=f"Coach change at {publication.program.short_name}",
         body=publication.body,
@@ -82,7 +82,7 @@ def build_message(publication: Publication) -> PushMessage:
     )
 
 
-def store_results(results: list[SendResult]) -> None:
+def _store_results(results: list[SendResult]) -> None:
     PushTicket.objects.bulk_create(
         PushTicket(id=result.ticket_id, push_token=result.push_token) for result in results if result.ticket_id
     )
@@ -92,7 +92,7 @@ def store_results(results: list[SendResult]) -> None:
         logger.warning("The push service refused messages: %s", dict(error_counts))
 
 
-def schedule_retry(publication: Publication, error: PushServiceUnavailableError) -> None:
+def _schedule_retry(publication: Publication, error: PushServiceUnavailableError) -> None:
     delay = min(FIRST_RETRY_DELAY * 2**publication.failure_count, MAX_RETRY_DELAY)
     publication.failure_count += 1
     if publication.failure_count >= MAX_FAILURE_COUNT:

@@ -25,13 +25,13 @@ def publish_alerts(*, alert_ids: Iterable[UUID]) -> int:
     published_at = timezone.now()
     unpublished.update(published_at=published_at)
     Publication.objects.bulk_create(
-        Publication(program_id=program_id, body=build_push_body(list(program_alerts)), published_at=published_at)
+        Publication(program_id=program_id, body=_build_push_body(list(program_alerts)), published_at=published_at)
         for program_id, program_alerts in groupby(alerts, key=lambda alert: alert.program_id)
     )
     enqueue_on_commit(send_pending_pushes)
     return len(alerts)
 
 
-def build_push_body(alerts: list[CoachChangeAlert]) -> str:
+def _build_push_body(alerts: list[CoachChangeAlert]) -> str:
     sentences = [f"{alert.title.removesuffix('.')}. {alert.message}" for alert in alerts]
     return Truncator(" ".join(sentences)).chars(MAX_MESSAGE_LENGTH)

@@ -31,11 +31,11 @@ def process_receipts() -> None:
         except PushServiceUnavailableError as error:
             logger.warning("Postponed push receipts to the next run: %s", error)
             return
-        apply_receipts(tickets, error_codes)
+        _apply_receipts(tickets, error_codes)
         last_ticket_id = tickets[-1].id
 
 
-def apply_receipts(tickets: list[PushTicket], error_codes: dict[str, str | None]) -> None:
+def _apply_receipts(tickets: list[PushTicket], error_codes: dict[str, str | None]) -> None:
     for ticket in tickets:
         if error_codes.get(ticket.id) == DEVICE_NOT_REGISTERED:
             # A token registered again after the push, as after a reinstall on iOS, is valid.

@@ -21,6 +21,10 @@ def convert_to_camel_case(name: str) -> str:
     return first_word + "".join(word.capitalize() for word in other_words)
 
 
+def convert_to_epoch_milliseconds(instant: datetime) -> int:
+    return (instant - UNIX_EPOCH) // timedelta(milliseconds=1)
+
+
 def _rename_fields(fields: Fields) -> Fields:
     """Key each field by its camelCase name. Attributes and validated_data keep the snake_case name."""
     renamed_fields = {}
@@ -59,7 +63,7 @@ class EpochMillisecondsField(serializers.ReadOnlyField):
     """Renders a datetime as integer UTC milliseconds."""
 
     def to_representation(self, value: datetime) -> int:
-        return (value - UNIX_EPOCH) // timedelta(milliseconds=1)
+        return convert_to_epoch_milliseconds(value)
 
 
 class FieldErrorsField(serializers.DictField):

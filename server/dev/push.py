@@ -2,11 +2,6 @@
 
 from collections import defaultdict, deque
 from collections.abc import Sequence
-from dataclasses import asdict
-
-from django.http import HttpRequest, JsonResponse
-from django.views.decorators.csrf import csrf_exempt
-from django.views.decorators.http import require_POST
 
 from alerts.push_client import PushMessage, SendResult
 
@@ -23,11 +18,3 @@ class OutboxPushClient:
 
     def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, str | None]:
         return dict.fromkeys(ticket_ids)
-
-
-@csrf_exempt
-@require_POST
-def collect_pushes(request: HttpRequest) -> JsonResponse:
-    """Remove and return the pushes for the `token` query parameter."""
-    messages = outbox.pop(request.GET.get("token", ""), deque())
-    return JsonResponse({"results": [asdict(message) for message in messages]})

@@ -7,6 +7,7 @@ from accounts.serializers import SessionResponseSerializer, SignInEmailRequestSe
 from core.serializers import validate_input
 from core.views import PublicApiView
 from dev.mail import latest_messages
+from dev.push import outbox
 from dev.sessions import sign_in_without_verification
 
 
@@ -25,3 +26,10 @@ class DevMailView(PublicApiView):
         if message is None:
             raise NotFound(f"No mail was sent to {email}.")
         return Response({"subject": message.subject, "body": message.body})
+
+
+@extend_schema(exclude=True)
+class DevPushesView(PublicApiView):
+    def post(self, request: Request) -> Response:
+        """Remove and return the pushes for the `token` query parameter."""
+        return Response({"results": list(outbox.pop(request.query_params.get("token", ""), ()))})

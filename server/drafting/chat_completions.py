@@ -38,10 +38,10 @@ class ChatCompletionsGenerator:
         return bool(settings.DRAFT_MODEL_URL)
 
     def generate_draft(self, prompt: Prompt) -> DraftText:
-        return parse_completion(request_completion(prompt))
+        return _parse_completion(_request_completion(prompt))
 
 
-def request_completion(prompt: Prompt) -> httpx.Response:
+def _request_completion(prompt: Prompt) -> httpx.Response:
     base_url = settings.DRAFT_MODEL_URL.rstrip("/").removesuffix("/v1")
     api_key = settings.DRAFT_MODEL_API_KEY
     try:
@@ -66,7 +66,7 @@ def request_completion(prompt: Prompt) -> httpx.Response:
     return response
 
 
-def parse_completion(response: httpx.Response) -> DraftText:
+def _parse_completion(response: httpx.Response) -> DraftText:
     try:
         choice = response.json()["choices"][0]
         if choice["finish_reason"] != "stop":

@@ -43,15 +43,15 @@ def create_draft(*, user: User, prompt: Prompt) -> DraftText:
         # Returns the connection to the pool; otherwise slow generations would starve every other endpoint.
         connection.close()
         try:
-            with limit_concurrency():
-                return generate_checked_draft(generator, prompt)
+            with _limit_concurrency():
+                return _generate_checked_draft(generator, prompt)
         except GenerationError as error:
             logger.warning("Draft generation failed: %s", error)
             raise ApiError(status_code=error.status_code, code=error.code, message=str(error)) from error
 
 
 @contextmanager
-def limit_concurrency() -> Iterator[None]:
+def _limit_concurrency() -> Iterator[None]:
     if not generation_semaphore.acquire(blocking=False):
         raise ModelUnavailableError(f"{MAX_CONCURRENT_GENERATIONS} generations are already running")
     try:
@@ -60,13 +60,13 @@ def limit_concurrency() -> Iterator[None]:
         generation_semaphore.release()
 
 
-def generate_checked_draft(generator: DraftGenerator, prompt: Prompt) -> DraftText:
+def _generate_checked_draft(generator: DraftGenerator, prompt: Prompt) -> DraftText:
     """Retry once when the draft invents a number or an address; replace what remains with placeholders."""
-    draft = generate_for_channel(generator, prompt)
+    draft = _generate_for_channel(generator, prompt)
     if find_unsupported_claims(f"{draft.subject}\n{draft.body}", prompt.facts):
         # When the retry fails, the first draft with placeholders is still more useful than an error.
         with suppress(GenerationError):
-            draft = generate_for_channel(generator, replace(prompt, is_retry=True))
+            draft = _generate_for_channel(generator, replace(prompt, is_retry=True))
     checked_draft = DraftText(
         subject=replace_unsupported_claims(draft.subject, prompt.facts),
         body=replace_unsupported_claims(draft.body, prompt.facts),
@@ -76,6 +76,6 @@ def generate_checked_draft(generator: DraftGenerator, prompt: Prompt) -> DraftTe
     return checked_draft
 
 
-def generate_for_channel(generator: DraftGenerator, prompt: Prompt) -> DraftText:
+def _generate_for_channel(generator: DraftGenerator, prompt: Prompt) -> DraftText:
     draft = generator.generate_draft(prompt)
     return replace(draft, subject=" ".join(draft.subject.split()) if prompt.channel == Channel.EMAIL else "")

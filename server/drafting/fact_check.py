@@ -62,8 +62,8 @@ class Claim:
 
 def find_unsupported_claims(text: str, facts: Facts) -> list[Claim]:
     fact_text = "\n".join(f"{label}: {value}" for label, value in facts.items())
-    supported_values = {claim.value for claim in find_claims(fact_text)}
-    return [claim for claim in find_claims(text) if claim.value not in supported_values]
+    supported_values = {claim.value for claim in _find_claims(fact_text)}
+    return [claim for claim in _find_claims(text) if claim.value not in supported_values]
 
 
 def replace_unsupported_claims(text: str, facts: Facts) -> str:
@@ -73,13 +73,13 @@ def replace_unsupported_claims(text: str, facts: Facts) -> str:
     return text
 
 
-def find_claims(text: str) -> Iterator[Claim]:
+def _find_claims(text: str) -> Iterator[Claim]:
     for match in CLAIM_REGEX.finditer(text):
         kind = str(match.lastgroup)
-        yield Claim(parse_claim_value(kind, match.group()), match.start(), match.end(), PLACEHOLDERS[kind])
+        yield Claim(_parse_claim_value(kind, match.group()), match.start(), match.end(), PLACEHOLDERS[kind])
 
 
-def parse_claim_value(kind: str, text: str) -> Decimal | str:
+def _parse_claim_value(kind: str, text: str) -> Decimal | str:
     if kind == "digits":
         return Decimal(text.replace(",", ""))
     if kind == "words":

@@ -90,42 +90,42 @@ def build_facts(*, player: Player, program_name: str, coach_name: str, coach_tit
         Fact.COACH_TITLE: coach_title,
     }
     facts = {
-        **{label: remove_contact_details(text) for label, text in free_text.items()},
-        **build_athletic_facts(player),
-        **(build_transfer_facts(player, today) if player.is_transfer else build_high_school_facts(player)),
-        Fact.GPA: format_decimal(player.gpa),
+        **{label: _remove_contact_details(text) for label, text in free_text.items()},
+        **_build_athletic_facts(player),
+        **(_build_transfer_facts(player, today) if player.is_transfer else _build_high_school_facts(player)),
+        Fact.GPA: _format_decimal(player.gpa),
         Fact.VIDEO: player.video_url,
     }
     return {label: value for label, value in facts.items() if value}
 
 
-def build_athletic_facts(player: Player) -> Facts:
+def _build_athletic_facts(player: Player) -> Facts:
     return {
         Fact.POSITIONS: "/".join(player.positions),
         Fact.BATS_THROWS: f"{player.bats}/{player.throws}" if player.bats and player.throws else "",
-        Fact.HEIGHT: format_height(player.height_in),
-        Fact.WEIGHT: format_integer(player.weight_lb, unit="lb"),
-        Fact.FASTBALL: format_integer(player.fastball_mph, unit="mph"),
-        Fact.EXIT_VELOCITY: format_integer(player.exit_velo, unit="mph"),
-        Fact.SIXTY_YARD_DASH: format_decimal(player.sixty_yard),
-        Fact.POP_TIME: format_decimal(player.pop_time),
+        Fact.HEIGHT: _format_height(player.height_in),
+        Fact.WEIGHT: _format_integer(player.weight_lb, unit="lb"),
+        Fact.FASTBALL: _format_integer(player.fastball_mph, unit="mph"),
+        Fact.EXIT_VELOCITY: _format_integer(player.exit_velo, unit="mph"),
+        Fact.SIXTY_YARD_DASH: _format_decimal(player.sixty_yard),
+        Fact.POP_TIME: _format_decimal(player.pop_time),
     }
 
 
-def build_high_school_facts(player: Player) -> Facts:
+def _build_high_school_facts(player: Player) -> Facts:
     return {
-        Fact.GRADUATION_YEAR: format_integer(player.grad_year),
-        Fact.HIGH_SCHOOL: remove_contact_details(player.high_school),
-        Fact.TRAVEL_TEAM: remove_contact_details(player.travel_team),
-        Fact.SAT: format_integer(player.sat_score),
-        Fact.ACT: format_integer(player.act_score),
+        Fact.GRADUATION_YEAR: _format_integer(player.grad_year),
+        Fact.HIGH_SCHOOL: _remove_contact_details(player.high_school),
+        Fact.TRAVEL_TEAM: _remove_contact_details(player.travel_team),
+        Fact.SAT: _format_integer(player.sat_score),
+        Fact.ACT: _format_integer(player.act_score),
     }
 
 
-def build_transfer_facts(player: Player, today: date) -> Facts:
+def _build_transfer_facts(player: Player, today: date) -> Facts:
     facts = {
-        Fact.CURRENT_COLLEGE: remove_contact_details(player.current_college),
-        Fact.ELIGIBILITY: format_integer(player.eligibility_years),
+        Fact.CURRENT_COLLEGE: _remove_contact_details(player.current_college),
+        Fact.ELIGIBILITY: _format_integer(player.eligibility_years),
     }
     if entry_date := player.portal_entry_date:
         label = Fact.PORTAL_ENTERED if entry_date <= today else Fact.PORTAL_WILL_ENTER
@@ -133,21 +133,21 @@ def build_transfer_facts(player: Player, today: date) -> Facts:
     return facts
 
 
-def remove_contact_details(text: str) -> str:
+def _remove_contact_details(text: str) -> str:
     """Return `text` on one line, without any email address or phone number that was typed into it."""
     return " ".join(CONTACT_DETAIL_REGEX.sub(" ", text).split())
 
 
-def format_integer(value: int | None, *, unit: str = "") -> str:
+def _format_integer(value: int | None, *, unit: str = "") -> str:
     return "" if value is None else f"{value} {unit}".strip()
 
 
-def format_decimal(value: Decimal | None) -> str:
+def _format_decimal(value: Decimal | None) -> str:
     """Format `value` with one or two decimal places: 4.0, 6.8, 1.95."""
     return "" if value is None else str(value.quantize(Decimal("0.01"), ROUND_HALF_UP)).removesuffix("0")
 
 
-def format_height(total_inches: int | None) -> str:
+def _format_height(total_inches: int | None) -> str:
     if total_inches is None:
         return ""
     feet, inches = divmod(total_inches, 12)

@@ -19,6 +19,7 @@ class ChangesConsumer(AsyncJsonWebsocketConsumer):
     """The client's first message is {"token": ...}; the server then sends {"type": ...} after each change."""
 
     session: Session | None = None
+    is_awaiting_token = True
 
     async def connect(self) -> None:
         self.timeout_task = asyncio.create_task(self._close_after_timeout())
@@ -29,9 +30,10 @@ class ChangesConsumer(AsyncJsonWebsocketConsumer):
         await self._unsubscribe()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any) -> None:
-        is_first_message = not self.timeout_task.cancelling() and self.timeout_task.cancel()
-        if not is_first_message:
+        if not self.is_awaiting_token:
             return
+        self.is_awaiting_token = False
+        self.timeout_task.cancel()
 
         self.session = await _authenticate_message(text_data or "")
         if self.session is None:
@@ -60,6 +62,7 @@ class ChangesConsumer(AsyncJsonWebsocketConsumer):
 
     async def _close_after_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        self.is_awaiting_token = False
         await self.close(UNAUTHORIZED_CLOSE_CODE)
 
 

@@ -31,14 +31,14 @@ class Workload(NamedTuple):
 
 
 def summarize_hitting(players: Collection[Player]) -> Summary:
-    return _summarize(
+    return _build_summary(
         qualified=[calculate_hitting_metrics(player.hitting) for player in players if player.hitting.is_qualified],
         workloads=[Workload(player.class_year, player.hitting.at_bats) for player in players],
     )
 
 
 def summarize_pitching(players: Collection[Player]) -> Summary:
-    return _summarize(
+    return _build_summary(
         qualified=[calculate_pitching_metrics(player.pitching) for player in players if player.pitching.is_qualified],
         workloads=[Workload(player.class_year, player.pitching.outs) for player in players],
     )
@@ -75,7 +75,7 @@ def sum_workloads(workloads: Iterable[Workload]) -> int:
     return sum(workload.amount for workload in workloads)
 
 
-def _summarize(*, qualified: Sequence[Metrics], workloads: Sequence[Workload]) -> Summary:
+def _build_summary(*, qualified: Sequence[Metrics], workloads: Sequence[Workload]) -> Summary:
     return {
         "qualified_count": len(qualified),
         "quartiles": _calculate_quartiles(qualified) if qualified else None,

@@ -1,3 +1,5 @@
+from alerts.push_client import PushMessage
+from dev.push import OutboxPushClient
 from test.accounts.sign_in_mail import parse_sign_in_mail
 
 
@@ -25,3 +27,12 @@ def test_admin_static_files_are_served(api_client):
 
 def test_any_host_header_is_accepted(api_client):
     assert api_client.get("/health", HTTP_HOST="192.0.2.7:8000").status_code == 200
+
+
+def test_dev_pushes_returns_a_push_once(api_client):
+    push = {"title": "Coach change", "body": "New head coach.", "data": {}}
+    OutboxPushClient().send_message(PushMessage(**push), ["preview"])
+
+    responses = [api_client.post("/dev/pushes?token=preview"), api_client.post("/dev/pushes?token=preview")]
+
+    assert [response.json()["results"] for response in responses] == [[push], []]

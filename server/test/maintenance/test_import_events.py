@@ -2,10 +2,10 @@ from datetime import date
 from decimal import Decimal
 
 import pytest
-from django.core.management import call_command
 
 from directory.models import Event
 from maintenance.event_import import import_events
+from test.commands import run_command
 from test.directory.factories import EventFactory
 from test.tables.importing import import_lines, list_import_issues
 
@@ -25,7 +25,7 @@ def test_command_imports_a_file_that_a_spreadsheet_saved(tmp_path):
     ]
     path.write_bytes("\r\n".join(lines).encode("utf-8-sig"))
 
-    call_command("import_events", path)
+    run_command("import_events", path)
 
     assert Event.objects.values_list("start_date", "end_date", "cost_usd", "signup_url").get() == (
         date(2099, 6, 12),

@@ -1,11 +1,11 @@
 from datetime import date
 
 import pytest
-from django.core.management import call_command
 
 from alerts.models import CoachChangeAlert
 from directory.models import StaffMember
 from maintenance.staff_import import MAX_STAFF_PER_PROGRAM, import_staff
+from test.commands import run_command
 from test.directory.factories import ProgramFactory, StaffMemberFactory
 from test.tables.importing import import_lines, list_import_issues
 
@@ -26,7 +26,7 @@ def test_command_imports_a_file_that_a_spreadsheet_saved(tmp_path):
     ]
     path.write_bytes("\r\n".join(lines).encode("utf-8-sig"))
 
-    call_command("import_staff", path)
+    run_command("import_staff", path)
 
     assert StaffMember.objects.values_list("program", "name", "role", "started_at").get() == (
         "lake-tx",

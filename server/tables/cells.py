@@ -19,15 +19,13 @@ SPACE_GROUP_SEPARATOR = re.compile(r"(?<=\d)\s(?=\d{3}\b)")
 CURRENCY_AFFIX = re.compile(r"^(US\$|\$|USD)\s*|\s?(\$|USD)$", re.IGNORECASE)
 URL_SCHEME = re.compile(r"[a-z][a-z0-9+-]*:", re.IGNORECASE)
 SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|ERROR!|#+)")
-# Soft hyphens, zero-width spaces and direction marks, which come with text that is pasted from a web page.
-INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 
 
 def parse_text(text: str) -> str:
     """Return `text` on one line, with single spaces and composed accents."""
     if SPREADSHEET_ERROR.fullmatch(text):
         raise ValueError(f"{quote_value(text)} is a spreadsheet error. Correct the cell and save the file again.")
-    return " ".join(unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text)).split())
+    return " ".join(unicodedata.normalize("NFC", text).split())
 
 
 def parse_decimal(text: str) -> Decimal:

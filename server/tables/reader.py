@@ -14,6 +14,8 @@ T = TypeVar("T")
 
 HEADER_SEARCH_LINE_COUNT = 50
 MAX_ISSUE_COUNT = 100
+# Soft hyphens, zero-width spaces and direction marks, which come with text that is pasted from a web page.
+INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 ENCODING_MESSAGE = 'The file is not UTF-8 text. In the spreadsheet, save it as "CSV UTF-8".'
 
 
@@ -129,6 +131,6 @@ def _decode_lines(file: IO[bytes]) -> Iterator[str]:
                 # NUL is valid UTF-8, but PostgreSQL cannot store it and only binary or UTF-16 files contain it.
                 if "\0" in line:
                     raise TableError([TableIssue(ENCODING_MESSAGE)])
-                yield line
+                yield line if line.isascii() else INVISIBLE_CHARACTERS.sub("", line)
     except UnicodeDecodeError as error:
         raise TableError([TableIssue(ENCODING_MESSAGE)]) from error

@@ -91,10 +91,6 @@ def test_collapses_white_space_in_text():
     assert parse_text("Head\n  Coach") == "Head Coach"
 
 
-def test_removes_invisible_characters_from_text():
-    assert parse_text("\u202d(512) 555-0100\u202c\u200b") == "(512) 555-0100"
-
-
 def test_rejects_a_spreadsheet_error_as_text():
     with pytest.raises(ValueError, match="spreadsheet error"):
         parse_text("#REF!")

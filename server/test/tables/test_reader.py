@@ -61,6 +61,14 @@ def test_rejects_another_encoding(encoding):
     assert issues == ['The file is not UTF-8 text. In the spreadsheet, save it as "CSV UTF-8".']
 
 
+def test_removes_invisible_characters_from_every_cell():
+    assert read_players("name,home_runs\n\u202aPat\u202c,7\u200b\n".encode()) == [("Pat", 7)]
+
+
+def test_cell_of_invisible_characters_is_blank():
+    assert read_issues("name,home_runs\nPat,\u200b\n".encode()) == ['Row 2, column "home_runs": A value is required.']
+
+
 def test_rejects_a_nul_character():
     assert "not UTF-8 text" in read_issues(b"name,home_runs\nA\0,7\n")[0]
 

@@ -42,11 +42,17 @@ def test_link_token_has_128_bits(request_sign_in_mail):
     assert len(urlsafe_b64decode(request_sign_in_mail().token + "==")) == 16
 
 
-def test_html_part_has_the_link_and_the_code(request_sign_in_mail, mailoutbox):
+def test_html_part_has_the_link(request_sign_in_mail, mailoutbox):
     mail = request_sign_in_mail()
 
     [(html, _)] = mailoutbox[0].alternatives
     assert f'href="{escape(mail.link)}"' in html
+
+
+def test_html_part_has_the_code(request_sign_in_mail, mailoutbox):
+    mail = request_sign_in_mail()
+
+    [(html, _)] = mailoutbox[0].alternatives
     assert f">{mail.code}<" in html
 
 

@@ -26,3 +26,8 @@ export function findMalformedUrls(text: string): string[] {
         return link === undefined || /\w/.test(candidate.slice(link.end));
     });
 }
+
+/** True for a single word that is not a host name with a common top-level domain: `@alex` or `alex.demo`, but not `alex.com`. */
+export function isUsername(text: string): boolean {
+    return /^@?[\w.]+$/.test(text) && !linkify.test(text);
+}

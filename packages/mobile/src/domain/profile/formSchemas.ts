@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { isUsername } from '@/domain/outreach/links';
+
 import { POSITIONS } from './choices';
 import type { ProfileFields } from './fields';
 import { INCHES_PER_FOOT } from './format';
@@ -17,6 +19,12 @@ const firstNameSchema = requireValue(textSchema, 'Enter your first name.');
 const lastNameSchema = requireValue(textSchema, 'Enter your last name.');
 const gradYearSchema = requireValue(z.number().nullable(), 'Choose a year.');
 const dateSchema = z.string().nullable();
+// urlSchema alone would turn the username "alex.demo" into the dead link https://alex.demo.
+const linkSchema = z
+    .string()
+    .trim()
+    .refine((text) => !isUsername(text), 'Paste the whole link, not only a username.')
+    .pipe(urlSchema);
 
 export const athleticSchema = z
     .object({
@@ -59,8 +67,10 @@ export const contactSchema = z.object({
 });
 
 export const linksSchema = z.object({
-    videoUrl: urlSchema,
-    socialUrls: z.array(z.object({ url: urlSchema })).transform((rows) => [...new Set(rows.map(({ url }) => url).filter(Boolean))]),
+    videoUrl: linkSchema,
+    socialUrls: z
+        .array(z.object({ url: linkSchema }))
+        .transform((rows) => [...new Set(rows.map(({ url }) => url).filter(Boolean))]),
 });
 
 export const coachesSchema = z.object({

@@ -17,7 +17,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { trackEvent } from '@/state/analytics/analyticsThunks';
-import { saveRecord } from '@/state/records/recordThunks';
+import { saveEdits, saveRecord } from '@/state/records/recordThunks';
 import { radius, spacing } from '@/styles/tokens';
 
 import { MessagePreview } from '../MessagePreview';
@@ -41,16 +41,22 @@ export function TemplateForm({ templateId, defaultValues }: TemplateFormProps) {
     const { haptics } = useServices();
     const form = useForm<TemplateFormValues>({ resolver: zodResolver(templateSchema), defaultValues });
     const { control } = form;
-    const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
+    const { isDirty } = form.formState;
+    const { allowLeaving } = useUnsavedChangesGuard(isDirty);
     const [channel, subject, body] = useWatch({ control, name: ['channel', 'subject', 'body'] });
     const preview = useTemplatePreview({ channel, subject, body });
     const cursor = useTemplateCursor(form);
 
     const handleSave = form.handleSubmit((values) => {
-        dispatch(saveRecord('templates', { ...values, id: templateId }));
-        dispatch(trackEvent('template_saved'));
-        haptics.playFeedback('success');
-        showSnackbar('Template saved');
+        // Writing an unchanged form could overwrite a newer edit from another device.
+        if (isDirty || !templateId) {
+            dispatch(
+                templateId ? saveEdits('templates', { ...defaultValues, id: templateId }, values) : saveRecord('templates', values)
+            );
+            dispatch(trackEvent('template_saved'));
+            haptics.playFeedback('success');
+            showSnackbar('Template saved');
+        }
         allowLeaving();
         goBack();
     });

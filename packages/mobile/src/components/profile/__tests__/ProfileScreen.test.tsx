@@ -1,3 +1,4 @@
+import { syncFromOtherDevice } from '@test/otherDevice';
 import { screen } from '@testing-library/react-native';
 
 import type { Profile } from '@/domain/records';
@@ -80,6 +81,16 @@ describe('a section editor', () => {
         expect(getProfile()).toEqual(
             buildProfile({ gpa: 3.8, heightIn: 73, travelCoachPhone: '(512) 555-0100', updatedAt: expect.any(Number) })
         );
+    });
+
+    it('keeps a field that another device changed while it was open', async () => {
+        const { api, user, pressSave, getProfile } = await openEditor('Academic');
+        await user.paste(screen.getByLabelText('ACT score'), '27');
+        await syncFromOtherDevice(api, { profiles: [buildProfile({ gpa: 3.9, updatedAt: Date.now() })] });
+
+        await pressSave();
+
+        expect(getProfile()).toMatchObject({ gpa: 3.9, actScore: 27 });
     });
 
     it('replaces one social link with another', async () => {

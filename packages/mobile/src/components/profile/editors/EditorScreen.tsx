@@ -1,16 +1,16 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
 import { FormScreen } from '@/components/common/FormScreen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PROFILE_SECTION_TITLES, type ProfileFields, type ProfileSection } from '@/domain/profile/fields';
-import { PROFILE_ID } from '@/domain/recordIds';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useServices } from '@/hooks/useServices';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { updateRecord } from '@/state/records/recordThunks';
+import { selectProfile } from '@/state/records/recordSelectors';
+import { saveEdits } from '@/state/records/recordThunks';
 
 interface EditorScreenProps<Values extends FieldValues, Output> {
     section: ProfileSection;
@@ -26,13 +26,14 @@ export function EditorScreen<Values extends FieldValues, Output extends Partial<
     const dispatch = useAppDispatch();
     const goBack = useGoBack();
     const { haptics } = useServices();
+    const [openedProfile] = useState(useAppSelector(selectProfile));
     const { isDirty } = useFormState({ control: form.control });
     const { allowLeaving } = useUnsavedChangesGuard(isDirty);
 
     const handleSave = form.handleSubmit((fields) => {
         // Writing an unchanged form could overwrite a newer edit from another device.
-        if (isDirty) {
-            dispatch(updateRecord('profiles', PROFILE_ID, fields));
+        if (isDirty && openedProfile) {
+            dispatch(saveEdits('profiles', openedProfile, fields));
             haptics.playFeedback('success');
         }
         allowLeaving();

@@ -35,6 +35,11 @@ export function buildDraftFields({ draftId, programId, templateId }: Composition
     return { ...message, id: draftId, programId, templateId, recipient: '', status: 'draft', sentAt: null };
 }
 
+/** An unsent draft has a `recipient` only from its hand-off to another app until the outcome is known or the text is edited. */
+export function isDeliveryUnconfirmed(draft: Draft): boolean {
+    return draft.status === 'draft' && draft.recipient !== '';
+}
+
 /** Applies `change` and keeps the edited text. Returns null when that text was written for another school, coach or template. */
 export function applyChangeKeepingEdits(composition: Composition, change: CompositionChange): Composition | null {
     const { editedMessage, programId, templateId } = composition;
@@ -42,11 +47,12 @@ export function applyChangeKeepingEdits(composition: Composition, change: Compos
     if (editedMessage === null) return changed;
     if ('templateId' in change) return change.templateId === templateId ? changed : null;
     if ('programId' in change) return programId === null || change.programId === programId ? changed : null;
-    if (getCoachId(editedMessage) === null) return changed;
 
+    const addressedCoachId = getCoachId(editedMessage);
     // Adding an address to a directory coach makes a private copy, which has the same name and a new id.
-    const isSameCoach = getCoachId(editedMessage) === change.coach.id || editedMessage.coachName === change.coach.name;
-    return isSameCoach ? { ...changed, editedMessage: { ...editedMessage, ...toCoachReference(change.coach) } } : null;
+    const isSameCoach = addressedCoachId === change.coach.id || editedMessage.coachName === change.coach.name;
+    if (addressedCoachId !== null && !isSameCoach) return null;
+    return { ...changed, editedMessage: { ...editedMessage, ...toCoachReference(change.coach) } };
 }
 
 /** Applies `change` to a new, unedited message under `draftId`, which leaves the previous draft as it was saved. */
@@ -55,5 +61,7 @@ export function restartComposition(composition: Composition, change: Composition
 }
 
 function applyChange(composition: Composition, change: CompositionChange): Composition {
-    return 'coach' in change ? { ...composition, coachId: change.coach.id } : { ...composition, ...change };
+    if ('coach' in change) return { ...composition, coachId: change.coach.id };
+    const isOtherSchool = 'programId' in change && change.programId !== composition.programId;
+    return { ...composition, ...change, coachId: isOtherSchool ? null : composition.coachId };
 }

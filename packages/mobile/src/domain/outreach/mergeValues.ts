@@ -89,7 +89,7 @@ function buildProfileValues(profile: Profile): MergeValues {
 
 function buildProgramValues(program: ProgramDetail, today: CalendarDate): MergeValues {
     // A copy that was saved for offline use can still list events that are over.
-    const nextEvent = program.events.find((event) => event.startDate >= today);
+    const nextCamp = program.events.find((event) => event.kind === 'camp' && event.startDate >= today);
     return {
         schoolName: getSchoolName(program),
         schoolFullName: program.name,
@@ -97,8 +97,8 @@ function buildProgramValues(program: ProgramDetail, today: CalendarDate): MergeV
         schoolCity: program.city,
         division: program.division,
         conference: program.conference,
-        campName: nextEvent?.name,
-        campDate: nextEvent && formatMonthAndDay(nextEvent.startDate),
+        campName: nextCamp?.name,
+        campDate: nextCamp && formatMonthAndDay(nextCamp.startDate),
     };
 }
 

@@ -1,9 +1,12 @@
+import type { ProgramSummary } from '@/domain/programs';
+
 import { findLinks, findMalformedUrls } from './links';
 import { getMergeText, MERGE_TOKENS, type MergeValues } from './mergeFields';
+import { getSchoolName } from './mergeValues';
 import type { Message } from './message';
 import { containsRange, findRanges, type TextRange } from './textRanges';
 
-const GREETING_PATTERN = /^\s*(?:(?:Dear|Hi|Hello|Hey|Good \w+),? )?Coach (\p{Lu}[\p{L}'’-]*)/u;
+const GREETING_PATTERN = /^\s*(?:(?:[Dd]ear|[Hh]i|[Hh]ello|[Hh]ey|[Gg]ood \w+),? )?[Cc]oach (\p{Lu}[\p{L}'’-]*)/u;
 const WORD_CHARACTER_PATTERN = /[\p{L}\d]/u;
 
 /**
@@ -22,6 +25,19 @@ export function listMessageWarnings(message: Message, values: MergeValues, other
     ];
 }
 
+/** Lists the phrases that identify one of `programs` and do not also identify `recipientProgram`. */
+export function listOtherSchoolNames(recipientProgram: ProgramSummary, programs: readonly ProgramSummary[]): string[] {
+    const recipientNames = listSchoolNames(recipientProgram);
+    return programs.flatMap(listSchoolNames).filter((name) => !recipientNames.includes(name));
+}
+
+/** A nickname counts only as a cheer, because high-school and travel teams have the same nicknames. */
+function listSchoolNames(program: ProgramSummary): string[] {
+    const shortName = getSchoolName(program);
+    const fullName = program.name.replace(/^The /, '');
+    return [shortName, fullName.includes(shortName) ? '' : fullName, program.nickname && `Go ${program.nickname}`].filter(Boolean);
+}
+
 function findOtherCoachInGreeting(body: string, values: MergeValues): string | null {
     const greetedName = GREETING_PATTERN.exec(body)?.[1];
     const coachName = getMergeText(values, 'coachName');
@@ -31,7 +47,6 @@ function findOtherCoachInGreeting(body: string, values: MergeValues): string | n
 
 /** A name inside a link or a merge value does not count: "Texas" in "West Texas A&M", or "Tyler" as the player's name. */
 function findOtherSchools(text: string, values: MergeValues, schoolNames: readonly string[]): string[] {
-    if (getMergeText(values, 'schoolName') === null) return [];
     const valueRanges = MERGE_TOKENS.flatMap((token) => getMergeText(values, token) ?? []).flatMap((value) =>
         findPhrase(text, value)
     );

@@ -6,8 +6,8 @@ export interface Placeholder extends TextRange {
     text: string;
 }
 
-// In order: [[text]], a lone [[ or ]], [text], {text}, and a word whose closing bracket was deleted.
-const BRACKETED_TEXT_PATTERN = /\[\[[^[\]]*\]\]|\[\[|\]\]|\[[^[\]]*\]|\{[^{}]*\}|[[{][\w-]+/g;
+// In order: [[text]], a lone [[ or ]], [text], {text}, and a word whose closing or opening bracket was deleted.
+const BRACKETED_TEXT_PATTERN = /\[\[[^[\]]*\]\]|\[\[|\]\]|\[[^[\]]*\]|\{[^{}]*\}|[[{][\w-]+|\b\w+[\]}](?!\])/g;
 const LETTER_OR_DOUBLE_BRACKET_PATTERN = /\p{L}|\[\[|\]\]/u;
 
 const TOKENS_BY_PLACEHOLDER = new Map(

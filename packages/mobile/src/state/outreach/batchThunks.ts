@@ -35,6 +35,10 @@ export function shareBatchReplacement(placeholderText: string, replacement: stri
     }));
 }
 
+export function clearBatchReplacements(): AppThunk {
+    return changeBatch((batch) => ({ ...batch, sharedReplacements: {} }));
+}
+
 function changeBatch(transform: (batch: OutreachBatch) => OutreachBatch): AppThunk {
     return (dispatch, getState) => {
         const batch = selectOutreachBatch(getState());

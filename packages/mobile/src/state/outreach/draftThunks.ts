@@ -7,12 +7,20 @@ import type { MailResult, Services } from '@/services/types';
 import { trackEvent } from '../analytics/analyticsThunks';
 import { logContact } from '../contacts/contactThunks';
 import { selectRecordById } from '../records/recordSelectors';
-import { updateRecord } from '../records/recordThunks';
+import { saveRecord, updateRecord } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 import { setBatchDraftStatus } from './batchThunks';
 
 /** `copied`: the player has to paste the body from the clipboard. `failed`: the clipboard refused it. */
 export type DeliveryResult = MailResult | 'copied' | 'failed';
+
+/** A sent message is never overwritten: text that was typed while another device sent it becomes a new draft. */
+export function saveDraft(draft: DraftFields): AppThunk {
+    return (dispatch, getState, { services }) => {
+        const isSent = selectRecordById(getState(), 'drafts', draft.id)?.status === 'sent';
+        dispatch(saveRecord('drafts', isSent ? { ...draft, id: services.createUuid() } : draft));
+    };
+}
 
 /** Hands the text of `draft` to a mail or social app. */
 export function deliverDraft(draft: DraftFields): AppThunk<Promise<DeliveryResult>> {
@@ -30,7 +38,7 @@ export function markDraftSent(draftId: string): AppThunk {
 
 export function markDraftUnsent(draftId: string): AppThunk {
     return (dispatch) => {
-        dispatch(updateRecord('drafts', draftId, { status: 'draft', sentAt: null }));
+        dispatch(updateRecord('drafts', draftId, { status: 'draft', sentAt: null, recipient: '' }));
         dispatch(setBatchDraftStatus(draftId, 'pending'));
     };
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { deleteRecord } from '@/state/records/recordThunks';
+import { act, screen } from '@testing-library/react-native';
 
 import { selectDrafts } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildPipelineEntry, buildTemplate, UT_TYLER } from '@test/builders';
@@ -6,9 +7,10 @@ import { editBody, enterText, getPreviewBody, pressButton, pressControl } from '
 import { launchApp, renderApp } from '@test/renderApp';
 
 const SCHOOL_WITHOUT_STAFF = 'cisco-college-tx';
+const TEMPLATE_ID = buildTemplate().id;
 
 function renderSetup({ programIds = [ANGELO_STATE, UT_TYLER], body = 'I like {schoolName}.' } = {}) {
-    const template = buildTemplate({ body });
+    const template = buildTemplate({ id: TEMPLATE_ID, body });
     const pipelineEntries = programIds.map((programId, priority) => buildPipelineEntry({ programId, priority }));
     return renderApp({
         route: `/batch?programIds=${programIds.join(',')}&templateId=${template.id}`,
@@ -108,6 +110,37 @@ describe('a batch', () => {
         await sendAndLog();
 
         expect(getPreviewBody()).toHaveTextContent(expectedBody);
+    });
+
+    it('asks again for text that was shared with every school and then cleared', async () => {
+        await renderStartedBatch({ body: 'See me at [Event name].' });
+        await pressButton('Fill in event name');
+        await enterText('Event name', 'Aera Games');
+        await pressButton('Use for every school');
+
+        await pressButton('Clear');
+
+        expect(getPreviewBody()).toHaveTextContent('See me at [Event name].');
+    });
+
+    it('says so when its template was deleted', async () => {
+        const { store } = await renderStartedBatch();
+
+        await act(async () => store.dispatch(deleteRecord('templates', TEMPLATE_ID)));
+
+        expect(screen.getByText('That template was deleted')).toBeOnTheScreen();
+    });
+
+    it('asks about a message that was in the mail app when this app was closed', async () => {
+        const { services, unmount } = await renderStartedBatch();
+        await pressButton('Send');
+        unmount();
+        await launchApp(services, '/batch');
+
+        await pressButton('Answer');
+        await pressButton('Log it');
+
+        expect(screen.getByText('2 of 2')).toBeOnTheScreen();
     });
 
     it('resumes with its edits after a restart', async () => {

@@ -107,6 +107,17 @@ describe('an edited message', () => {
         expect(getPreviewBody()).toHaveTextContent('Coach Sample, I like UT Tyler.');
     });
 
+    it('is saved with a coach who was chosen after the edit', async () => {
+        const { store } = await renderCompose('/compose');
+        await editBody('Thanks for your call yesterday.');
+        await pressButton('Add school');
+        await pressButton('Angelo State');
+
+        await chooseCoach('Pat Example');
+
+        expect(selectDrafts(store.getState())).toMatchObject([{ coachName: 'Pat Example' }]);
+    });
+
     it('keeps its text when an address is added for its coach', async () => {
         await renderComposeForProgram({ staff: [buildStaffMember({ email: '' })] });
         await editBody('My own words');
@@ -128,15 +139,18 @@ describe('an edited message', () => {
         expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
     });
 
-    it('needs confirmation when it names another pipeline school', async () => {
-        const { services } = await renderCompose();
-        await editBody('I would love to play at UT Tyler.');
+    it.each(['UT Tyler', 'University of Texas at Tyler', 'Go Patriots'])(
+        'needs confirmation when it says %p to another school',
+        async (phrase) => {
+            const { services } = await renderCompose();
+            await editBody(`${phrase}!`);
 
-        await pressButton('Send');
+            await pressButton('Send');
 
-        expect(screen.getByText('It mentions UT Tyler, but it’s going to Angelo State.')).toBeOnTheScreen();
-        expect(services.mail.composeMessage).not.toHaveBeenCalled();
-    });
+            expect(screen.getByText(`It mentions ${phrase}, but it’s going to Angelo State.`)).toBeOnTheScreen();
+            expect(services.mail.composeMessage).not.toHaveBeenCalled();
+        }
+    );
 });
 
 describe('the recipient', () => {
@@ -146,6 +160,22 @@ describe('the recipient', () => {
         await renderApp({ route: `${FOLLOW_UP_ROUTE}&coachId=${coaches[1]?.id}`, records: { customStaffMembers: coaches } });
 
         expect(getPreviewBody()).toHaveTextContent(/^Coach Last,/);
+    });
+
+    it('is not replaced by another coach when the coach named in the route has left', async () => {
+        await renderCompose(`${FOLLOW_UP_ROUTE}&coachId=${buildStaffMember().id}`);
+
+        expect(screen.getByText('That coach is no longer listed')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    });
+
+    it('is the default coach again after the school changes', async () => {
+        await renderCompose();
+        await chooseCoach('Pat Example');
+
+        await chooseSchool('UT Tyler');
+
+        expect(getPreviewBody()).toHaveTextContent(/^Coach Sample,/);
     });
 
     it('loads on Retry after the staff list failed to load', async () => {

@@ -151,6 +151,25 @@ describe('an AI draft', () => {
         expect(getPreviewBody()).toHaveTextContent('My own words');
     });
 
+    it('leaves the edited text in History after Undo is no longer offered', async () => {
+        const { store } = await renderComposeWithAi();
+        await editBody('My own words');
+
+        await generateDraft();
+        await editBody('Reworded AI draft');
+
+        expect(selectDrafts(store.getState())).toMatchObject([{ body: 'My own words' }, { body: 'Reworded AI draft' }]);
+    });
+
+    it('replaces an AI draft that was not edited', async () => {
+        const { store } = await renderComposeWithAi();
+
+        await generateDraft();
+        await generateDraft();
+
+        expect(selectDrafts(store.getState())).toHaveLength(1);
+    });
+
     it('leaves no draft after Undo on an unedited template', async () => {
         const { store } = await renderComposeWithAi();
         await generateDraft();

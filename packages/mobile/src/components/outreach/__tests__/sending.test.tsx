@@ -47,6 +47,15 @@ describe('"Log this contact?"', () => {
         expect(selectContactLogs(store.getState())).toEqual([]);
     });
 
+    it('is not offered again after the player says that nothing was sent', async () => {
+        await renderCompose();
+
+        await pressButton('Send');
+        await pressButton("I didn't send it");
+
+        expect(screen.queryByText('Did this message go out?')).toBeNull();
+    });
+
     it('is not asked after the composer reports a cancel', async () => {
         const { services } = await renderCompose();
         services.mail.composeMessage.mockResolvedValue('notSent');

@@ -3,19 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { FormScreen } from '@/components/common/FormScreen';
+import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Row';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { countBatchItems, formatBatchProgress, type BatchItem, type OutreachBatch } from '@/domain/outreach/batch';
 import { convertDraftToComposition } from '@/domain/outreach/composition';
+import { joinFacts } from '@/domain/text';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { changeBatchItem, shareBatchReplacement, skipRemainingSchools } from '@/state/outreach/batchThunks';
+import { changeBatchItem, clearBatchReplacements, shareBatchReplacement, skipRemainingSchools } from '@/state/outreach/batchThunks';
 import { selectRecordById } from '@/state/records/recordSelectors';
 
 import { ComposeForm } from '../compose/ComposeForm';
 import { ComposeMenu } from '../compose/ComposeMenu';
 import { SendFooter } from '../compose/SendFooter';
+import { UnconfirmedSendNotice } from '../compose/UnconfirmedSendNotice';
 import { useComposer } from '../compose/useComposer';
 import { useSendMessage } from '../compose/useSendMessage';
 
@@ -32,16 +35,15 @@ export function BatchStep({ batch, item }: BatchStepProps) {
     const savedDraft = useAppSelector((state) => (item.draftId ? selectRecordById(state, 'drafts', item.draftId) : undefined));
     const [newDraftId] = useState(() => services.createUuid());
     const newComposition = { draftId: newDraftId, programId, coachId: null, templateId: batch.templateId, editedMessage: null };
-    const composer = useComposer(
-        savedDraft?.status === 'draft' ? convertDraftToComposition(savedDraft) : newComposition,
-        batch.sharedReplacements
-    );
-    const { isSending, sendMessage, markAsSent } = useSendMessage(composer);
+    const composer = useComposer(savedDraft ? convertDraftToComposition(savedDraft) : newComposition, batch.sharedReplacements);
+    const { isSending, isUnconfirmed, sendMessage, markAsSent } = useSendMessage(composer);
 
     const { draftId } = composer.composition;
+    // Another device can send the draft, and the batch is not synced.
+    const status = composer.savedDraft?.status === 'sent' ? 'sent' : 'pending';
     useEffect(() => {
-        dispatch(changeBatchItem(programId, { draftId }));
-    }, [dispatch, programId, draftId]);
+        dispatch(changeBatchItem(programId, { draftId, status }));
+    }, [dispatch, programId, draftId, status]);
 
     const menu = (
         <ComposeMenu
@@ -68,6 +70,7 @@ export function BatchStep({ batch, item }: BatchStepProps) {
             </Row>
         </ScreenHeader>
     );
+    const sharedTexts = Object.values(batch.sharedReplacements);
     const handleSkip = () => dispatch(changeBatchItem(programId, { status: 'skipped' }));
 
     return (
@@ -75,11 +78,19 @@ export function BatchStep({ batch, item }: BatchStepProps) {
             header={header}
             footer={<SendFooter composer={composer} isSending={isSending} onSend={sendMessage} onSkip={handleSkip} />}
         >
+            {isUnconfirmed && <UnconfirmedSendNotice onAnswer={markAsSent} />}
             <ComposeForm
                 isSchoolFixed
                 composer={composer}
                 onReplaceInBatch={(placeholderText, replacement) => dispatch(shareBatchReplacement(placeholderText, replacement))}
             />
+            {sharedTexts.length > 0 && (
+                <Notice
+                    title="Used for every school"
+                    message={joinFacts(sharedTexts)}
+                    action={{ label: 'Clear', onPress: () => dispatch(clearBatchReplacements()) }}
+                />
+            )}
         </FormScreen>
     );
 }

@@ -13,7 +13,6 @@ interface ComposeMenuProps {
 
 export function ComposeMenu({ sendBlocker, destructiveAction, onMarkAsSent, ...sheetText }: ComposeMenuProps) {
     const [isVisible, setIsVisible] = useState(false);
-    // The system can end this app while the mail app is in front, before "Log this contact?" is answered.
     const markAsSentAction: SheetAction = {
         label: 'I already sent this',
         description: sendBlocker ?? 'Mark it as sent without sending it again',

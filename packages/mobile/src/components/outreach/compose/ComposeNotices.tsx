@@ -9,7 +9,8 @@ interface ComposeNoticesProps {
 }
 
 export function ComposeNotices({ composer }: ComposeNoticesProps) {
-    const { composition, programQuery, departedCoachName, contactNotice, canUndoGeneration, undoGeneration } = composer;
+    const { composition, programQuery, template, contactNotice } = composer;
+    const addressedCoachName = composition.editedMessage?.coachName;
     const hasStaffLoadFailed = composition.programId !== null && !programQuery.hasDetail && !programQuery.isFetching;
     return (
         <>
@@ -26,19 +27,26 @@ export function ComposeNotices({ composer }: ComposeNoticesProps) {
                     action={{ label: 'Retry', onPress: programQuery.refetch }}
                 />
             )}
-            {departedCoachName !== null && (
+            {composer.hasCoachLeft && (
                 <Notice
                     tone="warning"
-                    title={`${departedCoachName} is no longer listed`}
-                    message="This draft was written for that coach. Choose another to start a new message."
+                    title={`${addressedCoachName || 'That coach'} is no longer listed`}
+                    message="Choose another coach to start a new message."
+                />
+            )}
+            {composer.isTemplateDeleted && (
+                <Notice
+                    tone="warning"
+                    title="That template was deleted"
+                    message={`This message uses “${template?.name}” instead.`}
                 />
             )}
             {contactNotice !== null && <Notice message={contactNotice} />}
-            {canUndoGeneration && (
+            {composer.canUndoGeneration && (
                 <Notice
                     icon="creation"
                     message="AI draft. Check every fact and make it sound like you."
-                    action={{ label: 'Undo', onPress: undoGeneration }}
+                    action={{ label: 'Undo', onPress: composer.undoGeneration }}
                 />
             )}
         </>

@@ -48,7 +48,8 @@ function findRecipientAction(composer: Composer): { label: string; sheetName: Co
     const { composition, program, isStaffLoading, coaches, coach, message } = composer;
     if (composition.programId === null) return { label: 'Add school', sheetName: 'school' };
     if (program === null || isStaffLoading) return null;
-    if (coach === null) return coaches.length === 0 ? { label: 'Add a coach', sheetName: 'newCoach' } : null;
+    if (coaches.length === 0) return { label: 'Add a coach', sheetName: 'newCoach' };
+    if (coach === null) return { label: 'Choose a coach', sheetName: 'coach' };
     if (getCoachAddress(coach, message.channel) !== null) return null;
     return {
         label: message.channel === 'email' ? 'Add the coach’s email' : 'Add the coach’s social page',

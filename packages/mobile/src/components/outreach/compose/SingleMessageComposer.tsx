@@ -2,15 +2,15 @@ import { AppText } from '@/components/common/AppText';
 import { FormScreen } from '@/components/common/FormScreen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import type { Composition } from '@/domain/outreach/composition';
-import { useAppSelector } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
-import { selectRecordById } from '@/state/records/recordSelectors';
 
+import { SentMessage } from '../history/SentMessage';
 import { ComposeForm } from './ComposeForm';
 import { ComposeMenu } from './ComposeMenu';
 import { SendFooter } from './SendFooter';
+import { UnconfirmedSendNotice } from './UnconfirmedSendNotice';
 import { useComposer } from './useComposer';
 import { useSendMessage, type SendOutcome } from './useSendMessage';
 
@@ -23,20 +23,23 @@ export function SingleMessageComposer({ initialComposition }: SingleMessageCompo
     const showSnackbar = useSnackbar();
     const showUndo = useUndoSnackbar();
     const composer = useComposer(initialComposition);
-    const isSaved = useAppSelector((state) => selectRecordById(state, 'drafts', composer.composition.draftId) !== undefined);
+    const { savedDraft } = composer;
 
     const handleSent = (outcome: SendOutcome) => {
         goBack();
         showSnackbar(outcome === 'logged' ? 'Sent and logged' : 'Marked as sent');
     };
-    const { isSending, sendMessage, markAsSent } = useSendMessage(composer, handleSent);
+    const { isSending, isUnconfirmed, sendMessage, markAsSent } = useSendMessage(composer, handleSent);
 
     const handleDelete = () => {
         goBack();
         showUndo('Draft deleted', composer.deleteDraft());
     };
 
-    const actions = isSaved && (
+    // Another device can send the draft while it is open here.
+    if (savedDraft?.status === 'sent' && !isSending) return <SentMessage draft={savedDraft} />;
+
+    const actions = savedDraft && (
         <>
             <AppText variant="caption" color="muted">
                 Saved
@@ -56,6 +59,7 @@ export function SingleMessageComposer({ initialComposition }: SingleMessageCompo
             header={<ScreenHeader title="Write to coach" navigation="close" actions={actions} />}
             footer={<SendFooter composer={composer} isSending={isSending} onSend={sendMessage} />}
         >
+            {isUnconfirmed && <UnconfirmedSendNotice onAnswer={markAsSent} />}
             <ComposeForm composer={composer} />
         </FormScreen>
     );

@@ -4,6 +4,7 @@ import { toCoachReference } from '@/domain/coaches';
 import {
     applyChangeKeepingEdits,
     buildDraftFields,
+    convertDraftToComposition,
     restartComposition,
     type Composition,
     type CompositionChange,
@@ -11,9 +12,10 @@ import {
     type EditedMessage,
 } from '@/domain/outreach/composition';
 import { getCoachAddress, type Message } from '@/domain/outreach/message';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useServices';
+import { selectRecordById } from '@/state/records/recordSelectors';
 import { deleteRecord } from '@/state/records/recordThunks';
 
 import { useDraftAutosave } from './useDraftAutosave';
@@ -26,16 +28,19 @@ export function useComposer(initialComposition: Composition, sharedReplacements:
     const dispatch = useAppDispatch();
     const services = useServices();
     const { confirm } = useConfirm();
-    const { scheduleSave, flushSave } = useDraftAutosave();
-    const [choices, setChoices] = useState(initialComposition);
+    const { isSavePending, scheduleSave, flushSave } = useDraftAutosave();
+    const [localComposition, setLocalComposition] = useState(initialComposition);
+    const savedDraft = useAppSelector((state) => selectRecordById(state, 'drafts', localComposition.draftId));
+    // The saved draft can hold a later edit from another device.
+    const latestComposition = savedDraft && !isSavePending ? convertDraftToComposition(savedDraft) : localComposition;
     // The states that AI drafts replaced, latest first. Any other change clears it.
     const [undoStack, setUndoStack] = useState<Composition[]>([]);
-    const resolved = useResolvedMessage(choices, sharedReplacements);
+    const resolved = useResolvedMessage(latestComposition, sharedReplacements);
     const { coach, template, message } = resolved;
-    const composition: Composition = { ...choices, templateId: template?.id ?? null };
+    const composition: Composition = { ...latestComposition, templateId: template?.id ?? null };
 
     const updateComposition = (next: Composition, nextUndoStack: Composition[] = []) => {
-        setChoices(next);
+        setLocalComposition(next);
         setUndoStack(nextUndoStack);
         if (next.editedMessage) scheduleSave(buildDraftFields(next, next.editedMessage));
     };
@@ -65,8 +70,11 @@ export function useComposer(initialComposition: Composition, sharedReplacements:
     };
 
     const insertGeneratedMessage = (generated: Message) => {
+        flushSave();
+        // The player's own text stays in History under its id. Only an AI draft that was not edited is overwritten.
+        const draftId = undoStack.length > 0 ? composition.draftId : services.createUuid();
         const editedMessage = buildEditedMessage({ ...generated, aiGenerated: true });
-        updateComposition({ ...composition, templateId: null, editedMessage }, [composition, ...undoStack]);
+        updateComposition({ ...composition, draftId, templateId: null, editedMessage }, [composition, ...undoStack]);
     };
 
     const deleteDraft = () => {
@@ -77,7 +85,7 @@ export function useComposer(initialComposition: Composition, sharedReplacements:
     const undoGeneration = () => {
         const [previous, ...earlier] = undoStack;
         if (!previous) return;
-        if (previous.editedMessage === null) deleteDraft();
+        if (previous.draftId !== composition.draftId) deleteDraft();
         updateComposition(previous, earlier);
     };
 
@@ -93,6 +101,7 @@ export function useComposer(initialComposition: Composition, sharedReplacements:
     return {
         ...resolved,
         composition,
+        savedDraft,
         canUndoGeneration: undoStack.length > 0,
         editMessage,
         requestChange,

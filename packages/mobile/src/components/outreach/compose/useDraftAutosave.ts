@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { DraftFields } from '@/domain/outreach/composition';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { saveRecord } from '@/state/records/recordThunks';
+import { saveDraft } from '@/state/outreach/draftThunks';
 
 const SAVE_INTERVAL_MS = 400;
 
@@ -12,13 +12,15 @@ export function useDraftAutosave() {
     const dispatch = useAppDispatch();
     const { appState } = useServices();
     const pendingSave = useRef<{ draft: DraftFields; timer: ReturnType<typeof setTimeout> } | null>(null);
+    const [isSavePending, setIsSavePending] = useState(false);
 
     const flushSave = useCallback(() => {
         if (pendingSave.current === null) return;
         const { draft, timer } = pendingSave.current;
         pendingSave.current = null;
         clearTimeout(timer);
-        dispatch(saveRecord('drafts', draft));
+        dispatch(saveDraft(draft));
+        setIsSavePending(false);
     }, [dispatch]);
 
     useEffect(() => appState.subscribe(flushSave), [appState, flushSave]);
@@ -26,7 +28,8 @@ export function useDraftAutosave() {
 
     const scheduleSave = (draft: DraftFields) => {
         pendingSave.current = { draft, timer: pendingSave.current?.timer ?? setTimeout(flushSave, SAVE_INTERVAL_MS) };
+        setIsSavePending(true);
     };
 
-    return { scheduleSave, flushSave };
+    return { isSavePending, scheduleSave, flushSave };
 }

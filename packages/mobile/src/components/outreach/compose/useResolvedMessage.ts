@@ -1,9 +1,9 @@
 import { getCoachId } from '@/domain/coaches';
 import type { Composition } from '@/domain/outreach/composition';
 import { chooseDefaultCoach } from '@/domain/outreach/defaultCoach';
-import { buildMergeValues, getSchoolName } from '@/domain/outreach/mergeValues';
+import { buildMergeValues } from '@/domain/outreach/mergeValues';
 import { mapMessageText, renderMessage } from '@/domain/outreach/message';
-import { listMessageWarnings } from '@/domain/outreach/messageWarnings';
+import { listMessageWarnings, listOtherSchoolNames } from '@/domain/outreach/messageWarnings';
 import { listMissingItems } from '@/domain/outreach/missingInfo';
 import { fillPlaceholders, replacePlaceholders } from '@/domain/outreach/placeholders';
 import { findSendBlocker } from '@/domain/outreach/sendBlocker';
@@ -13,7 +13,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useCoaches } from '@/hooks/useCoaches';
 import { useProgram } from '@/hooks/useProgram';
 import { selectToday } from '@/state/device/deviceSelectors';
-import { selectPipelineSchools } from '@/state/pipeline/pipelineSelectors';
+import { selectSavedPrograms } from '@/state/directory/directorySlice';
 import { selectContactLogs, selectProfile, selectTemplates } from '@/state/records/recordSelectors';
 
 /** Derives the recipient, the current text and its problems from `composition` and the store. */
@@ -23,7 +23,7 @@ export function useResolvedMessage(composition: Composition, sharedReplacements:
     const today = useAppSelector(selectToday);
     const ownTemplates = useAppSelector(selectTemplates);
     const programLogs = useAppSelector(selectContactLogs).filter((log) => log.programId === programId);
-    const otherSchools = useAppSelector(selectPipelineSchools).filter((school) => school.programId !== programId);
+    const savedPrograms = useAppSelector(selectSavedPrograms);
     const programQuery = useProgram(programId);
     const { program, hasDetail, isFetching } = programQuery;
     const coaches = useCoaches(programId);
@@ -32,17 +32,17 @@ export function useResolvedMessage(composition: Composition, sharedReplacements:
     const template = chosenTemplate ?? getIntroductionTemplate(profile);
     const source = editedMessage ?? template;
 
-    // Text that was written for a coach never falls back to another one, even after that coach leaves the staff.
-    const addressedCoachId = editedMessage && getCoachId(editedMessage);
+    // A message for one coach never falls back to another, even after that coach leaves the staff.
+    const addressedCoachId = (editedMessage && getCoachId(editedMessage)) ?? composition.coachId;
     const defaultCoach = addressedCoachId ? null : chooseDefaultCoach(coaches, programLogs, source.channel);
-    const coach = coaches.find(({ id }) => id === (addressedCoachId ?? composition.coachId)) ?? defaultCoach;
+    const coach = coaches.find(({ id }) => id === addressedCoachId) ?? defaultCoach;
 
     const values = buildMergeValues({ profile, program, coach, today });
     const mergedMessage = editedMessage
         ? mapMessageText(source, (text) => fillPlaceholders(text, values))
         : renderMessage(source, values);
     const message = mapMessageText(mergedMessage, (text) => replacePlaceholders(text, sharedReplacements));
-    const otherSchoolNames = otherSchools.map(({ name }) => getSchoolName({ shortName: name }));
+    const otherSchoolNames = program ? listOtherSchoolNames(program, Object.values(savedPrograms)) : [];
 
     return {
         program,
@@ -53,7 +53,8 @@ export function useResolvedMessage(composition: Composition, sharedReplacements:
         /** Null for an AI draft, and for a draft whose template was deleted. */
         template: editedMessage ? chosenTemplate : template,
         message,
-        departedCoachName: hasDetail && addressedCoachId && !coach ? editedMessage.coachName : null,
+        isTemplateDeleted: editedMessage === null && composition.templateId !== null && chosenTemplate === null,
+        hasCoachLeft: hasDetail && addressedCoachId !== null && coach === null,
         missingItems: listMissingItems(message, profile),
         warnings: listMessageWarnings(message, values, otherSchoolNames),
         contactNotice: getContactNotice({ profile, division: program?.division, today }),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { DraftFields } from '@/domain/outreach/composition';
+import { isDeliveryUnconfirmed, type DraftFields } from '@/domain/outreach/composition';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useServices';
@@ -17,6 +17,11 @@ const LOG_CHOICES = [
     { value: 'notSent', label: "I didn't send it" },
 ] as const;
 
+const UNSENT_MESSAGES = {
+    failed: 'The message could not be opened or copied. It’s saved as a draft.',
+    notSent: 'Not sent. It’s saved as a draft.',
+};
+
 /** Hands the composer's message to another app, then asks whether it was sent and should be logged. */
 export function useSendMessage(composer: Composer, onSent?: (outcome: SendOutcome) => void) {
     const dispatch = useAppDispatch();
@@ -24,6 +29,8 @@ export function useSendMessage(composer: Composer, onSent?: (outcome: SendOutcom
     const { confirm, choose } = useConfirm();
     const showSnackbar = useSnackbar();
     const [isSending, setIsSending] = useState(false);
+    const { savedDraft } = composer;
+    const unconfirmedDraft = savedDraft && isDeliveryUnconfirmed(savedDraft) ? savedDraft : null;
 
     const confirmWarnings = async () =>
         composer.warnings.length === 0 ||
@@ -46,7 +53,8 @@ export function useSendMessage(composer: Composer, onSent?: (outcome: SendOutcom
             cancelLabel: null,
         });
         // Closing the dialog without an answer leaves the status that the phone reported.
-        const outcome = choice ?? (isReportedSent ? 'sentWithoutLog' : 'notSent');
+        if (choice === null && !isReportedSent) return;
+        const outcome = choice ?? 'sentWithoutLog';
         if (outcome === 'notSent') return dispatch(markDraftUnsent(draft.id));
 
         if (!isReportedSent) dispatch(markDraftSent(draft.id));
@@ -60,16 +68,19 @@ export function useSendMessage(composer: Composer, onSent?: (outcome: SendOutcom
         if (await confirmWarnings()) {
             const draft = composer.saveForSending();
             const result = await dispatch(deliverDraft(draft));
-            if (result === 'failed') showSnackbar('The message could not be opened or copied. It’s saved as a draft.');
-            else if (result === 'notSent') showSnackbar('Not sent. It’s saved as a draft.');
-            else await recordOutcome(draft, result);
+            if (result === 'failed' || result === 'notSent') {
+                dispatch(markDraftUnsent(draft.id));
+                showSnackbar(UNSENT_MESSAGES[result]);
+            } else {
+                await recordOutcome(draft, result);
+            }
         }
         setIsSending(false);
     };
 
-    const markAsSent = () => recordOutcome(composer.saveForSending(), 'unknown');
+    const markAsSent = () => recordOutcome(unconfirmedDraft ?? composer.saveForSending(), 'unknown');
 
-    return { isSending, sendMessage, markAsSent };
+    return { isSending, isUnconfirmed: unconfirmedDraft !== null && !isSending, sendMessage, markAsSent };
 }
 
 function describeDelivery({ channel, coachName, recipient, subject }: DraftFields, result: DeliveryResult): string {

@@ -45,6 +45,12 @@ describe('buildMergeValues', () => {
         expect(buildValues({}, buildProgram({ shortName: 'Bethel (TN)' })).schoolName).toBe('Bethel');
     });
 
+    it('does not call a showcase a camp', () => {
+        const events = [buildEvent({ kind: 'showcase', name: 'Winter Showcase' }), buildEvent({ name: 'Prospect Camp' })];
+
+        expect(buildValues({}, buildProgram({ events })).campName).toBe('Prospect Camp');
+    });
+
     it('skips a camp that is over', () => {
         const events = [buildEvent({ startDate: '2027-01-02' }), buildEvent({ startDate: '2027-01-23' })];
 

@@ -21,8 +21,8 @@ describe('listMessageWarnings', () => {
         expect(listWarnings('I love St. Edward’s')).toHaveLength(1);
     });
 
-    it('warns of a greeting to another coach', () => {
-        expect(listWarnings('Hi Coach Example,')).toEqual(['It greets Coach Example, but it’s going to Pat Van Sample.']);
+    it.each(['Hi Coach Example,', 'hey coach Example,'])('warns of the greeting %p to another coach', (greeting) => {
+        expect(listWarnings(greeting)).toEqual(['It greets Coach Example, but it’s going to Pat Van Sample.']);
     });
 
     it('warns of a malformed link', () => {

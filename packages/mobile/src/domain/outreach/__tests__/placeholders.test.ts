@@ -12,6 +12,8 @@ describe('findPlaceholders', () => {
         ['A closed ]] fragment', ']]'],
         ['A [[whole fragment]]', '[[whole fragment]]'],
         ['A half-deleted [GPA here', '[GPA'],
+        ['A half-deleted GPA] here', 'GPA]'],
+        ['A half-deleted gpa} here', 'gpa}'],
         ['https://example.com/[video id]', '[video id]'],
         ['https://example.com/players/[City]', '[City]'],
     ])('finds the placeholder in %p', (text, expected) => {

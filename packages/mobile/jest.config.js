@@ -36,4 +36,6 @@ module.exports = {
     projects: [createProject('ios'), createProject('android')],
     // The first screen test of a worker also transforms React Native.
     testTimeout: 180_000,
+    // A worker's heap grows with each test file, so a large worker is restarted.
+    workerIdleMemoryLimit: '1500MB',
 };

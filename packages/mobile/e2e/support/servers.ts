@@ -27,7 +27,7 @@ export function getWebServers() {
             timeout: 300_000,
         },
         {
-            command: `npx expo export --platform web -- dev && npx expo serve dev --port ${APP_PORT}`,
+            command: `npm run preview -- --port ${APP_PORT}`,
             env: { EXPO_PUBLIC_DEV_API_PORT: API_PORT },
             url: APP_URL,
             timeout: 600_000,

@@ -12,6 +12,10 @@ export function changeBatchItem(programId: string, changes: Partial<BatchItem>):
     return changeBatch((batch) => updateBatchItem(batch, programId, changes));
 }
 
+export function removeBatchItem(programId: string): AppThunk {
+    return changeBatch((batch) => ({ ...batch, items: batch.items.filter((item) => item.programId !== programId) }));
+}
+
 /** Does nothing when `draftId` belongs to no batch item. */
 export function setBatchDraftStatus(draftId: string, status: BatchItem['status']): AppThunk {
     return changeBatch((batch) => {

@@ -79,6 +79,16 @@ describe('drafts', () => {
         expect(selectDrafts(store.getState())).toMatchObject([{ body: 'Half a sent' }]);
     });
 
+    it('keep trailing white space in the input through a save and a sync', async () => {
+        await renderCompose();
+        await pressControl('tab', 'Edit');
+
+        await enterText('Message', 'Half a ');
+        await advanceTime(5_000);
+
+        expect(screen.getByLabelText('Message')).toHaveProp('value', 'Half a ');
+    });
+
     it('continue from History after a restart', async () => {
         const { services, unmount } = await renderCompose();
         await editBody('My own words');

@@ -34,6 +34,18 @@ describe('an open draft', () => {
         expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
     });
 
+    it('keeps an edit from another device when an AI draft is undone', async () => {
+        const { api } = await renderDraft();
+        await pressButton('AI Generate');
+        await pressButton('Generate draft');
+        await pressButton('Agree and generate');
+        await syncFromOtherDevice(api, { drafts: [{ ...draft, body: 'Second version', updatedAt: Date.now() }] });
+
+        await pressButton('Undo');
+
+        expect(getPreviewBody()).toHaveTextContent('Second version');
+    });
+
     it('saves a late edit beside the message that another device sent', async () => {
         const { api, store } = await renderDraft();
         await syncFromOtherDevice(api, { drafts: [{ ...draft, ...buildSentFields() }] });

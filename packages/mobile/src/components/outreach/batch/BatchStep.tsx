@@ -12,7 +12,14 @@ import { convertDraftToComposition } from '@/domain/outreach/composition';
 import { joinFacts } from '@/domain/text';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { changeBatchItem, clearBatchReplacements, shareBatchReplacement, skipRemainingSchools } from '@/state/outreach/batchThunks';
+import {
+    changeBatchItem,
+    clearBatchReplacements,
+    removeBatchItem,
+    shareBatchReplacement,
+    skipRemainingSchools,
+} from '@/state/outreach/batchThunks';
+import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
 import { selectRecordById } from '@/state/records/recordSelectors';
 
 import { ComposeForm } from '../compose/ComposeForm';
@@ -44,6 +51,11 @@ export function BatchStep({ batch, item }: BatchStepProps) {
     useEffect(() => {
         dispatch(changeBatchItem(programId, { draftId, status }));
     }, [dispatch, programId, draftId, status]);
+
+    const isInPipeline = useAppSelector((state) => selectPipelineSchool(state, programId) !== undefined);
+    useEffect(() => {
+        if (!isInPipeline) dispatch(removeBatchItem(programId));
+    }, [dispatch, programId, isInPipeline]);
 
     const menu = (
         <ComposeMenu

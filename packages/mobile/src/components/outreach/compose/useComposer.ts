@@ -85,8 +85,11 @@ export function useComposer(initialComposition: Composition, sharedReplacements:
     const undoGeneration = () => {
         const [previous, ...earlier] = undoStack;
         if (!previous) return;
-        if (previous.draftId !== composition.draftId) deleteDraft();
-        updateComposition(previous, earlier);
+        if (previous.draftId === composition.draftId) return updateComposition(previous, earlier);
+
+        deleteDraft();
+        setLocalComposition(previous);
+        setUndoStack(earlier);
     };
 
     /** Saves the text and recipient that are on screen, edited or not, and returns them. */

@@ -61,6 +61,6 @@ test('a launch without the server shows the saved results', async ({ page }) => 
     await page.route('**/programs?*', (request) => request.abort());
     await page.reload();
 
-    await expect(page.getByText("Can't reach Leadoff. Showing saved results.")).toBeVisible();
+    await expect(page.getByText('Can’t reach Leadoff. Showing saved results.')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Abilene Christian,/ })).toBeVisible();
 });

@@ -56,7 +56,7 @@ test('discover without an answer', async ({ page }) => {
     await expect(page.getByLabel('Loading programs')).toBeVisible();
     await captureScreen(page, 'discover-loading');
 
-    await expect(page.getByText("Can't load programs")).toBeVisible();
+    await expect(page.getByText('Can’t load programs')).toBeVisible();
     await captureScreen(page, 'discover-error');
 });
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { buildProgramQuery, type ProgramSearch } from '@/domain/discover/search';
 import type { ProgramSummary } from '@/domain/programs';
 import { useSearchProgramsInfiniteQuery } from '@/state/discover/api/discoverApi';
-import { selectProfile } from '@/state/records/recordSelectors';
+import { selectHomeState } from '@/state/records/recordSelectors';
 
 import { useAppSelector } from './useAppStore';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -27,7 +27,7 @@ export interface ProgramSearchResult {
 }
 
 export function useProgramSearch(search: ProgramSearch): ProgramSearchResult {
-    const homeState = useAppSelector((state) => selectProfile(state)?.state ?? '');
+    const homeState = useAppSelector(selectHomeState);
     const debouncedText = useDebouncedValue(search.text, TYPING_DEBOUNCE_MS);
     const text = search.text === '' ? '' : debouncedText;
     const isTyping = text !== search.text;

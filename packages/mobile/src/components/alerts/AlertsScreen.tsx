@@ -1,15 +1,15 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
 import { IconButton } from '@/components/common/IconButton';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Notice } from '@/components/common/Notice';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { LoadErrorState } from '@/components/network/LoadErrorState';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
 import { selectReadAlerts, selectUnreadAlerts } from '@/state/alerts/alertSelectors';
 import { markAlertsRead } from '@/state/alerts/alertThunks';
@@ -43,12 +43,7 @@ export function AlertsScreen() {
     const isOnline = useAppSelector(selectIsOnline);
     const hasSchools = useAppSelector((state) => selectPipelineEntries(state).length > 0);
     const canRequestPermission = useAppSelector(selectCanRequestPermission);
-    const [isRefreshing, setIsRefreshing] = useState(false);
-
-    const handleRefresh = () => {
-        setIsRefreshing(true);
-        void refetch().finally(() => setIsRefreshing(false));
-    };
+    const { isRefreshing, refresh } = usePullToRefresh(refetch);
 
     const handleMarkAllRead = () => showUndo('All alerts marked as read', dispatch(markAlertsRead(unreadAlerts)));
 
@@ -56,13 +51,14 @@ export function AlertsScreen() {
     const header = <ScreenHeader title="Alerts" navigation="back" actions={unreadAlerts.length > 0 && markAllButton} />;
 
     if (!data) {
-        const message = isOnline
-            ? 'Leadoff didn’t answer. Try again in a moment.'
-            : 'Connect to see coach changes at your schools.';
         return (
             <Screen header={header}>
                 {isError && !isFetching ? (
-                    <ErrorState title="Can’t load alerts" message={message} isOffline={!isOnline} onRetry={refetch} />
+                    <LoadErrorState
+                        title="Can’t load alerts"
+                        offlineMessage="Connect to see coach changes at your schools."
+                        onRetry={refetch}
+                    />
                 ) : (
                     <LoadingState label="Loading alerts" rowCount={4} />
                 )}
@@ -71,7 +67,7 @@ export function AlertsScreen() {
     }
 
     return (
-        <Screen header={header} isRefreshing={isRefreshing} onRefresh={handleRefresh}>
+        <Screen header={header} isRefreshing={isRefreshing} onRefresh={refresh}>
             {!isOnline && <OfflineBanner message="Offline. Showing the alerts saved on this phone." />}
             {isOnline && (data.isCached || isError) && <OfflineBanner message="Can’t check for new alerts." onRetry={refetch} />}
             {hasSchools && canRequestPermission && (

@@ -1,12 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused, useScrollToTop } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { ListGroupItem } from '@/components/common/ListGroupItem';
 import type { ProgramSearch, ProgramSort } from '@/domain/discover/search';
 import type { ProgramSummary } from '@/domain/programs';
 import type { ProgramSearchResult } from '@/hooks/useProgramSearch';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useAppTheme } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
@@ -26,18 +27,13 @@ export function ProgramList({ search, result, onSortChange }: ProgramListProps) 
     const { colors } = useAppTheme();
     const isFocused = useIsFocused();
     const listRef = useRef<FlashListRef<ProgramSummary>>(null);
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const { isRefreshing, refresh } = usePullToRefresh(result.refetch);
     useScrollToTop(listRef);
 
     useEffect(() => {
         listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }, [search]);
 
-    const handleRefresh = async () => {
-        setIsRefreshing(true);
-        await result.refetch();
-        setIsRefreshing(false);
-    };
     const handleEndReached = () => {
         // A covered screen can measure its rows at height 0, which puts the end of the list in range.
         if (isFocused && result.hasNextPage) {
@@ -62,7 +58,7 @@ export function ProgramList({ search, result, onSortChange }: ProgramListProps) 
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={handleEndReached}
             onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
-            refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.muted} />}
+            refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.muted} />}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

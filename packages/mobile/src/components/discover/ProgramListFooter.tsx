@@ -17,7 +17,7 @@ export function ProgramListFooter({ result }: ProgramListFooterProps) {
     return (
         <View style={styles.footer}>
             {result.hasFailed ? (
-                <OfflineBanner message="Can't load more programs." onRetry={result.fetchNextPage} />
+                <OfflineBanner message="Can’t load more programs." onRetry={result.fetchNextPage} />
             ) : (
                 <ActivityIndicator aria-label="Loading more programs" color={colors.muted} />
             )}

@@ -1,10 +1,8 @@
-import { useRouter } from 'expo-router';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ListGroup } from '@/components/common/ListGroup';
-import { ListRow } from '@/components/common/ListRow';
 import { Row } from '@/components/common/Row';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { CompareLevelsCard } from '@/components/stats/CompareLevelsCard';
 import { hasCriteria, type ProgramSearch, type ProgramSort } from '@/domain/discover/search';
 import { formatCount } from '@/domain/text';
 import type { ProgramSearchResult } from '@/hooks/useProgramSearch';
@@ -21,22 +19,11 @@ interface ProgramListHeaderProps {
 }
 
 export function ProgramListHeader({ search, result, onSortChange }: ProgramListHeaderProps) {
-    const router = useRouter();
     const { colors } = useAppTheme();
     return (
         <View style={styles.header}>
             <SearchBanner result={result} />
-            {!hasCriteria(search) && (
-                <ListGroup>
-                    <ListRow
-                        icon="chart-bar"
-                        title="Compare levels"
-                        subtitle="D1 to JUCO, side by side"
-                        hasChevron
-                        onPress={() => router.push('/levels')}
-                    />
-                </ListGroup>
-            )}
+            {!hasCriteria(search) && <CompareLevelsCard />}
             <SectionHeader
                 title={formatCount(result.count ?? 0, 'program')}
                 action={

@@ -11,12 +11,10 @@ import type { ProgramSort } from '@/domain/discover/search';
 import { formatSortValue } from '@/domain/discover/sort';
 import { STAGE_LABELS } from '@/domain/pipeline/stages';
 import { formatProgramFacts, type ProgramSummary } from '@/domain/programs';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useServices } from '@/hooks/useServices';
-import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
+import { useAddSchool } from '@/hooks/useAddSchool';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
-import { addSchool } from '@/state/pipeline/pipelineThunks';
-import { selectProfile } from '@/state/records/recordSelectors';
+import { selectHomeState } from '@/state/records/recordSelectors';
 import { sizes } from '@/styles/tokens';
 
 import { ProgramFacts } from './ProgramFacts';
@@ -28,22 +26,15 @@ interface ProgramRowProps {
 
 export const ProgramRow = memo(function ProgramRow({ program, sort }: ProgramRowProps) {
     const router = useRouter();
-    const dispatch = useAppDispatch();
-    const showUndo = useUndoSnackbar();
-    const { haptics } = useServices();
+    const addSchool = useAddSchool();
     const stage = useAppSelector((state) => selectPipelineSchool(state, program.id)?.stage);
-    const sortValue = useAppSelector((state) => formatSortValue(program, sort, selectProfile(state)?.state ?? ''));
+    const sortValue = useAppSelector((state) => formatSortValue(program, sort, selectHomeState(state)));
     const labelParts = [
         program.shortName,
         formatProgramFacts(program),
         sortValue,
         stage && `in your pipeline: ${STAGE_LABELS[stage]}`,
     ];
-
-    const handleAdd = () => {
-        haptics.playFeedback('success');
-        showUndo(`Added ${program.shortName} to your pipeline`, dispatch(addSchool(program)));
-    };
 
     return (
         <ListRow
@@ -60,7 +51,12 @@ export const ProgramRow = memo(function ProgramRow({ program, sort }: ProgramRow
             }
             actions={
                 !stage && (
-                    <IconButton icon="plus" variant="tonal" label={`Add ${program.shortName} to pipeline`} onPress={handleAdd} />
+                    <IconButton
+                        icon="plus"
+                        variant="tonal"
+                        label={`Add ${program.shortName} to pipeline`}
+                        onPress={() => addSchool(program)}
+                    />
                 )
             }
             onPress={() => router.push(`/program/${program.id}`)}

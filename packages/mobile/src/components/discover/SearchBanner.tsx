@@ -13,7 +13,7 @@ export function SearchBanner({ result }: SearchBannerProps) {
     if (isOnline && !result.isCached && !result.hasFailed) {
         return null;
     }
-    const cause = isOnline ? "Can't reach Leadoff." : 'Offline.';
+    const cause = isOnline ? 'Can’t reach Leadoff.' : 'Offline.';
     const consequence =
         result.hasFailed && !result.isCurrent ? 'These are your last results, not this search.' : 'Showing saved results.';
     return <OfflineBanner message={`${cause} ${consequence}`} onRetry={isOnline ? result.refetch : undefined} />;

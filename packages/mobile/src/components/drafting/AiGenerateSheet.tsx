@@ -4,7 +4,7 @@ import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { pickSharedProfile, type SharedDetails, type Tone } from '@/domain/drafting/sharedProfile';
-import type { Draft } from '@/domain/records';
+import type { Channel, Message } from '@/domain/outreach/message';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDraftGeneration } from '@/hooks/useDraftGeneration';
 import { trackEvent } from '@/state/analytics/analyticsThunks';
@@ -21,9 +21,9 @@ interface AiGenerateSheetProps {
     isVisible: boolean;
     programName: string;
     coach: { name: string; title: string } | null;
-    initialChannel: Draft['channel'];
+    initialChannel: Channel;
     /** Called after `onDismiss`, and never for a generation that was cancelled. */
-    onGenerated: (draft: Pick<Draft, 'channel' | 'subject' | 'body'>) => void;
+    onGenerated: (message: Message) => void;
     onDismiss: () => void;
 }
 
@@ -32,7 +32,7 @@ export function AiGenerateSheet({ isVisible, programName, coach, initialChannel,
     const profile = useAppSelector(selectProfile);
     const { hasAiConsent } = useAppSelector(selectPreferences);
     const { status, notice, isGenerating, generateDraft, cancelGeneration } = useDraftGeneration(isVisible);
-    const [chosenChannel, setChosenChannel] = useState<Draft['channel'] | null>(null);
+    const [chosenChannel, setChosenChannel] = useState<Channel | null>(null);
     const [tone, setTone] = useState<Tone>('professional');
     const [overlay, setOverlay] = useState<'consent' | 'details' | null>(null);
 

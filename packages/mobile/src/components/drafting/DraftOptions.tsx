@@ -8,13 +8,9 @@ import { Row } from '@/components/common/Row';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextLink } from '@/components/common/TextLink';
-import type { DraftRequest, Tone } from '@/domain/drafting/sharedProfile';
+import type { Tone } from '@/domain/drafting/sharedProfile';
+import { CHANNEL_OPTIONS, type Channel } from '@/domain/outreach/message';
 import { spacing } from '@/styles/tokens';
-
-const CHANNEL_OPTIONS = [
-    { value: 'email', label: 'Email' },
-    { value: 'dm', label: 'DM' },
-] as const;
 
 const TONE_OPTIONS: { value: Tone; title: string; subtitle: string }[] = [
     { value: 'professional', title: 'Professional', subtitle: 'Polite and to the point' },
@@ -23,9 +19,9 @@ const TONE_OPTIONS: { value: Tone; title: string; subtitle: string }[] = [
 ];
 
 interface DraftOptionsProps {
-    channel: DraftRequest['channel'];
+    channel: Channel;
     tone: Tone;
-    onChannelChange: (channel: DraftRequest['channel']) => void;
+    onChannelChange: (channel: Channel) => void;
     onToneChange: (tone: Tone) => void;
     onShowSharedDetails: () => void;
 }

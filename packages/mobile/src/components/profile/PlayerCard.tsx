@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Figure } from '@/components/common/Figure';
 import { Row } from '@/components/common/Row';
 import type { ProfileFields } from '@/domain/profile/fields';
+import { formatFullName } from '@/domain/profile/format';
 import { describePlayer, listCardFigures } from '@/domain/profile/summaries';
 import { useAppTheme } from '@/styles/theme';
 import { radius } from '@/styles/tokens';
@@ -16,9 +17,8 @@ interface PlayerCardProps {
 
 export function PlayerCard({ profile }: PlayerCardProps) {
     const { colors } = useAppTheme();
-    const names = [profile.firstName, profile.lastName];
-    const fullName = names.join(' ');
-    const initials = names.map(([initial]) => initial).join('');
+    const fullName = formatFullName(profile);
+    const initials = [profile.firstName, profile.lastName].map(([initial]) => initial).join('');
     return (
         <>
             <Row gap="md">

@@ -1,7 +1,5 @@
-import { ErrorState } from '@/components/common/ErrorState';
 import { LoadingState } from '@/components/common/LoadingState';
-import { useAppSelector } from '@/hooks/useAppStore';
-import { selectIsOnline } from '@/state/device/deviceSelectors';
+import { LoadErrorState } from '@/components/network/LoadErrorState';
 
 interface StatsPlaceholderProps {
     isLoading: boolean;
@@ -9,17 +7,13 @@ interface StatsPlaceholderProps {
 }
 
 export function StatsPlaceholder({ isLoading, onRetry }: StatsPlaceholderProps) {
-    const isOnline = useAppSelector(selectIsOnline);
     if (isLoading) {
         return <LoadingState label="Loading stats" />;
     }
-    return isOnline ? (
-        <ErrorState title="Can’t load stats" message="Leadoff isn’t answering. Try again in a moment." onRetry={onRetry} />
-    ) : (
-        <ErrorState
-            isOffline
-            title="You’re offline"
-            message="Connect to load these stats. Ones you’ve opened before still work."
+    return (
+        <LoadErrorState
+            title="Can’t load stats"
+            offlineMessage="Connect to load these stats. Ones you’ve opened before still work."
             onRetry={onRetry}
         />
     );

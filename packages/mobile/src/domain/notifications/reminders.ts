@@ -25,7 +25,7 @@ export interface Reminder {
     data: NotificationTarget;
 }
 
-export interface ReminderSources {
+interface ReminderSources {
     schools: readonly PipelineSchool[];
     offers: readonly Offer[];
     profile: Profile | null;

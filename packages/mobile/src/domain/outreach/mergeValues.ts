@@ -1,6 +1,15 @@
 import type { Coach } from '@/domain/coaches';
 import { formatCalendarDate, type CalendarDate } from '@/domain/dates';
-import { formatBatsThrows, formatGpa, formatHeight, formatPositions, formatSeconds } from '@/domain/profile/format';
+import type { Position } from '@/domain/profile/choices';
+import {
+    formatBatsThrows,
+    formatFullName,
+    formatGpa,
+    formatHeight,
+    formatNullable,
+    formatPositions,
+    formatSeconds,
+} from '@/domain/profile/format';
 import type { ProgramDetail, ProgramSummary } from '@/domain/programs';
 import type { Profile } from '@/domain/records';
 import { formatCount, formatList } from '@/domain/text';
@@ -17,7 +26,7 @@ interface MergeSources {
 
 const MAX_NAMED_POSITION_COUNT = 2;
 
-const POSITION_NOUNS: Record<Profile['positions'][number], string> = {
+const POSITION_NOUNS: Record<Position, string> = {
     RHP: 'right-handed pitcher',
     LHP: 'left-handed pitcher',
     C: 'catcher',
@@ -67,7 +76,7 @@ function buildProfileValues(profile: Profile): MergeValues {
     return {
         // A token has the name of its profile field, so a field that needs no formatting is used as stored.
         ...profile,
-        fullName: `${profile.firstName.trim()} ${profile.lastName.trim()}`,
+        fullName: formatFullName(profile),
         recruitClass: isPortal ? 'transfer' : profile.gradYear,
         currentSchool: isPortal ? profile.currentCollege : profile.highSchool,
         positions: formatPositions(profile.positions),
@@ -100,10 +109,6 @@ function buildProgramValues(program: ProgramDetail, today: CalendarDate): MergeV
         campName: nextCamp?.name,
         campDate: nextCamp && formatMonthAndDay(nextCamp.startDate),
     };
-}
-
-function formatNullable<Value>(value: Value | null, format: (value: Value) => string): string | null {
-    return value === null ? null : format(value);
 }
 
 function formatMonthAndDay(date: CalendarDate): string {

@@ -11,6 +11,8 @@ export type Message = Pick<Draft, 'channel' | 'subject' | 'body'>;
 
 export const CHANNEL_LABELS: Record<Channel, string> = { email: 'Email', dm: 'DM' };
 
+export const CHANNEL_OPTIONS = (['email', 'dm'] as const).map((value) => ({ value, label: CHANNEL_LABELS[value] }));
+
 /** Applies `transform` to the subject and the body. The subject stays on one line. */
 export function mapMessageText({ channel, subject, body }: Message, transform: (text: string) => string): Message {
     return { channel, subject: channel === 'email' ? transform(subject).replace(/[\r\n]+/g, ' ') : '', body: transform(body) };

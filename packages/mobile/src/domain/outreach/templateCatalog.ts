@@ -1,4 +1,5 @@
 import { formatShortDate, toCalendarDate, type CalendarDate } from '@/domain/dates';
+import { isPitchingPosition } from '@/domain/profile/choices';
 import type { Profile, Template } from '@/domain/records';
 import { joinFacts } from '@/domain/text';
 
@@ -26,8 +27,7 @@ export function isBuiltInTemplate(template: MessageTemplate): template is BuiltI
 /** Returns the introduction that suits the mode and first position of `profile`. */
 export function getIntroductionTemplate(profile: Profile | null): BuiltInTemplate {
     if (profile?.mode === 'portal') return TRANSFER_INTRODUCTION;
-    const position = profile?.positions[0];
-    return position === 'RHP' || position === 'LHP' ? PITCHER_INTRODUCTION : HITTER_INTRODUCTION;
+    return isPitchingPosition(profile?.positions[0]) ? PITCHER_INTRODUCTION : HITTER_INTRODUCTION;
 }
 
 /** Lists the built-in templates for the mode of `profile`, starting with its introduction. */

@@ -1,10 +1,11 @@
+import { isPitchingPosition } from './choices';
 import type { ProfileField, ProfileFields } from './fields';
 
 export type Measurable = 'fastballMph' | 'popTime' | 'exitVelo' | 'sixtyYard';
 
 /** Lists the numbers by which coaches judge these positions. A player without a position counts as a hitter. */
 export function listKeyMeasurables(positions: ProfileFields['positions']): Measurable[] {
-    const pitchingPositionCount = positions.filter((position) => position === 'RHP' || position === 'LHP').length;
+    const pitchingPositionCount = positions.filter(isPitchingPosition).length;
     const measurables: Measurable[] = [];
     if (pitchingPositionCount > 0) measurables.push('fastballMph');
     if (positions.includes('C')) measurables.push('popTime');

@@ -2,6 +2,7 @@ import { getCalendarYear, type CalendarDate } from '../dates';
 import { PROFILE_FIELDS, type ProfileFields } from './fields';
 
 export type PlayerMode = ProfileFields['mode'];
+export type Position = ProfileFields['positions'][number];
 
 const MAX_YEARS_TO_GRADUATION = 5;
 
@@ -24,6 +25,10 @@ export const POSITIONS = [
 ] as const satisfies ProfileFields['positions'];
 
 export const ELIGIBILITY_YEAR_CHOICES = [0, 1, 2, 3, 4, 5];
+
+export function isPitchingPosition(position: Position | undefined): boolean {
+    return position === 'RHP' || position === 'LHP';
+}
 
 /** Lists this year and the next five. A `storedYear` outside that range stays a choice, so it never blocks a save. */
 export function listGradYearChoices(today: CalendarDate, storedYear: number | null): number[] {

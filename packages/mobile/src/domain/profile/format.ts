@@ -2,6 +2,20 @@ import type { ProfileFields } from './fields';
 
 export const INCHES_PER_FOOT = 12;
 
+export function formatFullName({ firstName, lastName }: Pick<ProfileFields, 'firstName' | 'lastName'>): string {
+    return `${firstName.trim()} ${lastName.trim()}`;
+}
+
+/** "Austin, TX", or whichever part is known. */
+export function formatHometown({ city, state }: Pick<ProfileFields, 'city' | 'state'>): string {
+    return [city, state].filter(Boolean).join(', ');
+}
+
+/** Returns "" for a blank field. */
+export function formatNullable<Value>(value: Value | null, formatValue: (value: Value) => string = String): string {
+    return value === null ? '' : formatValue(value);
+}
+
 /** 6'1" */
 export function formatHeight(heightIn: number): string {
     return `${Math.floor(heightIn / INCHES_PER_FOOT)}'${heightIn % INCHES_PER_FOOT}"`;

@@ -1,7 +1,7 @@
 import { formatCount, joinFacts, MISSING_VALUE } from '../text';
 import { listKeyMeasurables, type Measurable } from './checklist';
 import type { ProfileFields, ProfileSection } from './fields';
-import { formatBatsThrows, formatGpa, formatHeight, formatPositions, formatSeconds } from './format';
+import { formatBatsThrows, formatGpa, formatHeight, formatHometown, formatPositions, formatSeconds } from './format';
 
 const MAX_CARD_MEASURABLE_COUNT = 3;
 
@@ -33,15 +33,17 @@ export function describePlayer(profile: ProfileFields): string {
     return joinFacts([recruitClass, describeAthlete(profile)]);
 }
 
+/** "Cisco College · 2 years left" */
+export function describeCollege({ currentCollege, eligibilityYears }: ProfileFields): string {
+    return joinFacts([currentCollege, eligibilityYears !== null && `${formatCount(eligibilityYears, 'year')} left`]);
+}
+
 /** Summarizes what `section` holds, or what belongs in it while it is empty. */
 export function describeSection(profile: ProfileFields, section: ProfileSection): string {
-    const { gpa, satScore, actScore, eligibilityYears, socialUrls } = profile;
+    const { gpa, satScore, actScore, socialUrls } = profile;
     switch (section) {
         case 'portal':
-            return (
-                joinFacts([profile.currentCollege, eligibilityYears !== null && `${formatCount(eligibilityYears, 'year')} left`]) ||
-                'College, eligibility and dates'
-            );
+            return describeCollege(profile) || 'College, eligibility and dates';
         case 'athletic':
             return 'Positions, size and measurables';
         case 'academic': {
@@ -53,9 +55,7 @@ export function describeSection(profile: ProfileFields, section: ProfileSection)
             return joinFacts([profile.highSchool, scores.find(Boolean)]) || 'School, grades and test scores';
         }
         case 'contact':
-            return (
-                joinFacts([[profile.city, profile.state].filter(Boolean).join(', '), profile.phone]) || 'Phone, email and hometown'
-            );
+            return joinFacts([formatHometown(profile), profile.phone]) || 'Phone, email and hometown';
         case 'links':
             return (
                 joinFacts([profile.videoUrl && '1 video', socialUrls.length > 0 && formatCount(socialUrls.length, 'profile')]) ||

@@ -1,7 +1,5 @@
-import type { Profile } from '../records';
+import { isPitchingPosition, type Position } from '../profile/choices';
 import type { PositionGroup, PositionGroupSummary, RosterSummary, StatCategory } from './types';
-
-type ProfilePosition = Profile['positions'][number];
 
 export interface PositionRoom {
     group: PositionGroup;
@@ -25,7 +23,7 @@ export const GROUP_NAMES: Record<PositionGroup, string> = {
 };
 
 /** The exact group, then the wider one that the API uses when a source is less specific. */
-const GROUPS_BY_POSITION: Record<ProfilePosition, readonly [PositionGroup, PositionGroup?]> = {
+const GROUPS_BY_POSITION: Record<Position, readonly [PositionGroup, PositionGroup?]> = {
     RHP: ['RHP', 'P'],
     LHP: ['LHP', 'P'],
     C: ['C'],
@@ -41,12 +39,12 @@ const GROUPS_BY_POSITION: Record<ProfilePosition, readonly [PositionGroup, Posit
     DH: ['UTL'],
 };
 
-export function getPositionCategory(position: ProfilePosition | undefined): StatCategory {
-    return position === 'RHP' || position === 'LHP' ? 'pitching' : 'hitting';
+export function getPositionCategory(position: Position | undefined): StatCategory {
+    return isPitchingPosition(position) ? 'pitching' : 'hitting';
 }
 
 /** Returns the roster's group for each of `positions`, without repeating a group. */
-export function findPositionRooms(roster: RosterSummary, positions: readonly ProfilePosition[]): PositionRoom[] {
+export function findPositionRooms(roster: RosterSummary, positions: readonly Position[]): PositionRoom[] {
     const rooms = positions.map((position) => {
         const category = getPositionCategory(position);
         const findSummary = (group: PositionGroup | undefined) => roster[category].groups.find((item) => item.group === group);

@@ -12,7 +12,7 @@ export interface TableRow {
     isQualified: boolean;
 }
 
-export interface SortOrder {
+interface SortOrder {
     metric: Metric;
     isAscending: boolean;
 }

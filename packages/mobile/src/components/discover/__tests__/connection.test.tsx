@@ -29,7 +29,7 @@ it('loads the programs on Retry after a failure', async () => {
 it('asks for a connection when offline with nothing saved', async () => {
     await renderDiscover({ beforeLaunch: ({ services }) => services.network.setOnline(false) });
 
-    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });
 
 it('loads the programs when the connection returns', async () => {
@@ -59,7 +59,7 @@ it('shows the saved results when a request times out', async () => {
 
     await advanceTime(REQUEST_TIMEOUT_MS);
 
-    expect(await screen.findByText("Can't reach Leadoff. Showing saved results.")).toBeOnTheScreen();
+    expect(await screen.findByText('Can’t reach Leadoff. Showing saved results.')).toBeOnTheScreen();
 });
 
 it('keeps the last results, and says so, for a new search while offline', async () => {
@@ -86,5 +86,5 @@ it('offers Retry under the loaded rows when the next page fails', async () => {
 
     fireEvent(screen.getByTestId('program-list'), 'endReached');
 
-    expect(await screen.findByText("Can't load more programs.")).toBeOnTheScreen();
+    expect(await screen.findByText('Can’t load more programs.')).toBeOnTheScreen();
 });

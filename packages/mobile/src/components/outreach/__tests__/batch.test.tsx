@@ -1,10 +1,11 @@
+import { removeSchool } from '@/state/pipeline/pipelineThunks';
 import { deleteRecord } from '@/state/records/recordThunks';
 import { act, screen } from '@testing-library/react-native';
 
 import { selectDrafts } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildPipelineEntry, buildTemplate, UT_TYLER } from '@test/builders';
 import { editBody, enterText, getPreviewBody, pressButton, pressControl } from '@test/outreachActions';
-import { launchApp, renderApp } from '@test/renderApp';
+import { advanceTime, launchApp, renderApp } from '@test/renderApp';
 
 const SCHOOL_WITHOUT_STAFF = 'cisco-college-tx';
 const TEMPLATE_ID = buildTemplate().id;
@@ -78,13 +79,13 @@ describe('a batch', () => {
         ]);
     });
 
-    it.each(['sent', 'unknown'])('stays on the school after the result %p and "I didn\'t send it"', async (result) => {
+    it.each(['sent', 'unknown'])('stays on the school after the result %p and "I didn’t send it"', async (result) => {
         const { services } = await renderStartedBatch();
         services.mail.composeMessage.mockResolvedValue(result);
         await editBody('My own words');
 
         await pressButton('Send');
-        await pressButton("I didn't send it");
+        await pressButton('I didn’t send it');
 
         expect(getPreviewBody()).toHaveTextContent('My own words');
     });
@@ -121,6 +122,15 @@ describe('a batch', () => {
         await pressButton('Clear');
 
         expect(getPreviewBody()).toHaveTextContent('See me at [Event name].');
+    });
+
+    it('drops a school that was removed from the pipeline', async () => {
+        const { store } = await renderStartedBatch();
+
+        await act(async () => store.dispatch(removeSchool(ANGELO_STATE)));
+        await advanceTime();
+
+        expect(getPreviewBody()).toHaveTextContent('I like UT Tyler.');
     });
 
     it('says so when its template was deleted', async () => {

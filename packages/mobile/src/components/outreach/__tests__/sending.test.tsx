@@ -33,9 +33,9 @@ describe('"Log this contact?"', () => {
     });
 
     it.each([
-        ['unknown', "Sent, don't log", 'sent'],
-        ['unknown', "I didn't send it", 'draft'],
-        ['sent', "I didn't send it", 'draft'],
+        ['unknown', 'Sent, don’t log', 'sent'],
+        ['unknown', 'I didn’t send it', 'draft'],
+        ['sent', 'I didn’t send it', 'draft'],
     ])('after the result %p, %p leaves the status %p and no log', async (result, answer, expectedStatus) => {
         const { store, services } = await renderCompose();
         services.mail.composeMessage.mockResolvedValue(result);
@@ -51,7 +51,7 @@ describe('"Log this contact?"', () => {
         await renderCompose();
 
         await pressButton('Send');
-        await pressButton("I didn't send it");
+        await pressButton('I didn’t send it');
 
         expect(screen.queryByText('Did this message go out?')).toBeNull();
     });

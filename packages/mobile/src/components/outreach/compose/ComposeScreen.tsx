@@ -7,8 +7,8 @@ import { useServices } from '@/hooks/useServices';
 import { selectBuiltInTemplates } from '@/state/outreach/outreachSelectors';
 import { selectRecordById } from '@/state/records/recordSelectors';
 
+import { MissingRecordScreen } from '../MissingRecordScreen';
 import { SingleMessageComposer } from './SingleMessageComposer';
-import { MessageNotFoundScreen } from '../history/MessageNotFoundScreen';
 
 interface ComposeScreenProps {
     programId?: string | null;
@@ -30,7 +30,7 @@ export function ComposeScreen({ programId = null, coachId = null, templateId, ch
 
     if (draft?.status === 'sent') return <Redirect href={`/message/${draft.id}`} />;
     if (draft) return <SingleMessageComposer initialComposition={convertDraftToComposition(draft)} />;
-    if (draftId) return <MessageNotFoundScreen />;
+    if (draftId) return <MissingRecordScreen recordName="Message" />;
 
     const choices = { programId, coachId, templateId: templateId ?? channelTemplate?.id ?? null };
     return <SingleMessageComposer initialComposition={{ ...choices, draftId: newDraftId, editedMessage: null }} />;

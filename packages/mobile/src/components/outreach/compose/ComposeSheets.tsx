@@ -3,7 +3,6 @@ import { AiGenerateSheet } from '@/components/drafting/AiGenerateSheet';
 import { CoachEditorSheet } from '@/components/program/CoachEditorSheet';
 import type { Coach } from '@/domain/coaches';
 import { getSchoolName } from '@/domain/outreach/mergeValues';
-import type { Message } from '@/domain/outreach/message';
 import type { ProgramSummary } from '@/domain/programs';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { rememberProgram } from '@/state/directory/directoryThunks';
@@ -36,11 +35,6 @@ export function ComposeSheets({ composer, activeSheet, isSchoolFixed, onActiveSh
     const handleCoachSelect = (selectedCoach: Coach) => {
         closeSheet();
         void requestChange({ coach: selectedCoach });
-    };
-
-    const handleGenerated = (generatedMessage: Message) => {
-        closeSheet();
-        composer.insertGeneratedMessage(generatedMessage);
     };
 
     return (
@@ -78,7 +72,7 @@ export function ComposeSheets({ composer, activeSheet, isSchoolFixed, onActiveSh
                         programName={getSchoolName(program)}
                         coach={coach}
                         initialChannel={message.channel}
-                        onGenerated={handleGenerated}
+                        onGenerated={composer.insertGeneratedMessage}
                         onDismiss={closeSheet}
                     />
                 </>

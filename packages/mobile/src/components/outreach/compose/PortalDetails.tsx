@@ -2,8 +2,9 @@ import { useRouter } from 'expo-router';
 
 import { Notice } from '@/components/common/Notice';
 import { formatCalendarDate } from '@/domain/dates';
+import { describeCollege } from '@/domain/profile/summaries';
 import type { Profile } from '@/domain/records';
-import { formatCount, joinFacts } from '@/domain/text';
+import { joinFacts } from '@/domain/text';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectProfile } from '@/state/records/recordSelectors';
 
@@ -23,11 +24,11 @@ export function PortalDetails() {
     );
 }
 
-function formatPortalDetails({ currentCollege, eligibilityYears, portalEntryDate, commitmentDeadline }: Profile): string {
-    const collegeLine = joinFacts([currentCollege, eligibilityYears !== null && `${formatCount(eligibilityYears, 'year')} left`]);
+function formatPortalDetails(profile: Profile): string {
+    const { portalEntryDate, commitmentDeadline } = profile;
     const datesLine = joinFacts([
         portalEntryDate && `Entry ${formatCalendarDate(portalEntryDate, 'MMM d')}`,
         commitmentDeadline && `Commit by ${formatCalendarDate(commitmentDeadline, 'MMM d')}`,
     ]);
-    return `${collegeLine}\n${datesLine}`.trim();
+    return `${describeCollege(profile)}\n${datesLine}`.trim();
 }

@@ -13,8 +13,8 @@ export type SendOutcome = 'logged' | 'sentWithoutLog';
 
 const LOG_CHOICES = [
     { value: 'logged', label: 'Log it' },
-    { value: 'sentWithoutLog', label: "Sent, don't log" },
-    { value: 'notSent', label: "I didn't send it" },
+    { value: 'sentWithoutLog', label: 'Sent, don’t log' },
+    { value: 'notSent', label: 'I didn’t send it' },
 ] as const;
 
 const UNSENT_MESSAGES = {

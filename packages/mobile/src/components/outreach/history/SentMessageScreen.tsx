@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectRecordById } from '@/state/records/recordSelectors';
 
-import { MessageNotFoundScreen } from './MessageNotFoundScreen';
+import { MissingRecordScreen } from '../MissingRecordScreen';
 import { SentMessage } from './SentMessage';
 
 interface SentMessageScreenProps {
@@ -17,6 +17,6 @@ export function SentMessageScreen({ draftId }: SentMessageScreenProps) {
     const [firstDraft] = useState(storedDraft);
     const draft = storedDraft ?? firstDraft;
 
-    if (!draft) return <MessageNotFoundScreen />;
+    if (!draft) return <MissingRecordScreen recordName="Message" />;
     return draft.status === 'sent' ? <SentMessage draft={draft} /> : <Redirect href={`/compose?draftId=${draftId}`} />;
 }

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 
-import { EmptyState } from '@/components/common/EmptyState';
-import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { GREETING } from '@/domain/outreach/builtInTemplates/sharedText';
 import { findTemplate } from '@/domain/outreach/templateCatalog';
 import type { TemplateFormValues } from '@/domain/outreach/templateSchema';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useGoBack } from '@/hooks/useGoBack';
 import { selectTemplates } from '@/state/records/recordSelectors';
 
+import { MissingRecordScreen } from '../MissingRecordScreen';
 import { TemplateForm } from './TemplateForm';
 
 const NEW_TEMPLATE_VALUES: TemplateFormValues = {
@@ -27,7 +24,6 @@ interface TemplateEditorScreenProps {
 }
 
 export function TemplateEditorScreen({ templateId, sourceId }: TemplateEditorScreenProps) {
-    const goBack = useGoBack();
     // Read once, so that a change from another device cannot discard what is being typed.
     const [ownTemplates] = useState(useAppSelector(selectTemplates));
     const template = templateId ? ownTemplates.find(({ id }) => id === templateId) : findTemplate(sourceId, ownTemplates);
@@ -42,13 +38,5 @@ export function TemplateEditorScreen({ templateId, sourceId }: TemplateEditorScr
         );
     }
     if (!templateId) return <TemplateForm defaultValues={NEW_TEMPLATE_VALUES} />;
-    return (
-        <Screen header={<ScreenHeader title="Edit template" navigation="close" />}>
-            <EmptyState
-                title="This template is gone"
-                message="It was deleted, or it hasn’t reached this phone yet."
-                action={{ label: 'Go back', onPress: goBack }}
-            />
-        </Screen>
-    );
+    return <MissingRecordScreen recordName="Template" />;
 }

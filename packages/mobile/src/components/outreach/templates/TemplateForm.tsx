@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { RejectionNotice } from '@/components/sync/RejectionNotice';
-import { CHANNEL_LABELS } from '@/domain/outreach/message';
+import { CHANNEL_OPTIONS } from '@/domain/outreach/message';
 import { templateSchema, type TemplateFormValues } from '@/domain/outreach/templateSchema';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -25,8 +25,6 @@ import { ReadinessBadge } from './ReadinessBadge';
 import { TemplateToolbar } from './TemplateToolbar';
 import { useTemplateCursor } from './useTemplateCursor';
 import { useTemplatePreview } from './useTemplatePreview';
-
-const CHANNEL_OPTIONS = (['email', 'dm'] as const).map((value) => ({ value, label: CHANNEL_LABELS[value] }));
 
 interface TemplateFormProps {
     /** Omitted for a new template. */

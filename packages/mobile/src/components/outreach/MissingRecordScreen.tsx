@@ -3,12 +3,16 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useGoBack } from '@/hooks/useGoBack';
 
-export function MessageNotFoundScreen() {
+interface MissingRecordScreenProps {
+    recordName: 'Message' | 'Template';
+}
+
+export function MissingRecordScreen({ recordName }: MissingRecordScreenProps) {
     const goBack = useGoBack();
     return (
-        <Screen header={<ScreenHeader title="Message" navigation="back" />}>
+        <Screen header={<ScreenHeader title={recordName} navigation="back" />}>
             <EmptyState
-                title="This message is gone"
+                title={`This ${recordName.toLowerCase()} is gone`}
                 message="It was deleted, or it hasn’t reached this phone yet."
                 action={{ label: 'Go back', onPress: goBack }}
             />

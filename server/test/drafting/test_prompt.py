@@ -14,7 +14,7 @@ def capture_prompt(owner_client, model_server):
 
     def request_draft(**overrides):
         post_draft(owner_client, **overrides)
-        system_message, user_message = model_server.requests[0].body["messages"]
+        system_message, user_message = model_server.requests[0].parse_json()["messages"]
         return system_message["content"], json.loads(user_message["content"])
 
     return request_draft

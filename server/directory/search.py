@@ -7,8 +7,9 @@ from typing import Any
 from django.db.models import Case, Expression, F, OrderBy, Q, TextChoices, When
 from django.db.models.expressions import RawSQL
 
-from directory.models import Program
+from directory.models import Division, Program
 from directory.search_text import NAME_DELIMITER, TERM_DELIMITER, split_keywords
+from directory.states import STATE_NAMES
 
 PAGE_SIZE = 50
 SUMMARY_FIELD_NAMES = [
@@ -29,6 +30,9 @@ SUMMARY_FIELD_NAMES = [
     "website_url",
     "athletics_url",
 ]
+
+DIVISION_BY_KEYWORD = {division.lower(): division for division in Division.values}
+STATE_BY_PHRASE = {"".join(split_keywords(text)): code for code, name in STATE_NAMES.items() for text in (code, name)}
 
 # As Case and Window expressions, these two take the ORM longer to compile than the rest of the query.
 MATCH_COUNT = RawSQL("COUNT(*) OVER ()", [])
@@ -97,7 +101,8 @@ def search_programs(query: ProgramQuery) -> ProgramPage:
     if query.text and not keywords:
         return ProgramPage(count=0, next_page=None, rows=[])
 
-    matches = SUMMARY_ROWS.filter(*_build_conditions(query, keywords))
+    keyword_filter, keywords = _extract_filter_keywords(keywords)
+    matches = SUMMARY_ROWS.filter(keyword_filter, *_build_conditions(query, keywords))
     offset = (query.page - 1) * PAGE_SIZE
     rows = list(matches.order_by(*_build_ordering(query, keywords), "sort_name", "id")[offset : offset + PAGE_SIZE])
     if not rows:
@@ -106,6 +111,20 @@ def search_programs(query: ProgramQuery) -> ProgramPage:
     count = rows[0][-1]
     next_page = query.page + 1 if offset + PAGE_SIZE < count else None
     return ProgramPage(count=count, next_page=next_page, rows=[row[:-1] for row in rows])
+
+
+def _extract_filter_keywords(keywords: list[str]) -> tuple[Q, list[str]]:
+    """Return the filter that `keywords` name, as in "d2 texas", and the other keywords.
+
+    A state is a filter only beside a division, because "texas" alone is the name of a school.
+    """
+    divisions = [DIVISION_BY_KEYWORD[keyword] for keyword in keywords if keyword in DIVISION_BY_KEYWORD]
+    if not divisions:
+        return Q(), keywords
+    other_keywords = [keyword for keyword in keywords if keyword not in DIVISION_BY_KEYWORD]
+    if state := STATE_BY_PHRASE.get("".join(other_keywords)):
+        return Q(division__in=divisions, state=state), []
+    return Q(division__in=divisions), other_keywords
 
 
 def _build_conditions(query: ProgramQuery, keywords: Sequence[str]) -> Iterator[Q]:

@@ -47,6 +47,10 @@ def list_all_ids(client, sort):
         ("duke blue devils", "Duke"),
         ("tyler patriots", "UT Tyler"),
         ("miami oh", "Miami (OH)"),
+        ("vandy", "Vanderbilt"),
+        ("bama", "Alabama"),
+        ("unc", "North Carolina"),
+        ("d1 lsu", "LSU"),
     ],
 )
 def test_lists_the_best_match_first(owner_client, text, expected_name):
@@ -80,3 +84,16 @@ def test_pages_hold_every_program_once(owner_client, sort):
     program_ids = list_all_ids(owner_client, sort)
 
     assert len(program_ids) == len(set(program_ids)) == 1645
+
+
+@pytest.mark.parametrize(
+    ("text", "filters"),
+    [
+        ("d2 texas", {"division": "D2", "state": "TX"}),
+        ("New Mexico JUCO", {"division": "JUCO", "state": "NM"}),
+        ("d1 d2 al", {"division": ["D1", "D2"], "state": "AL"}),
+        ("naia", {"division": "NAIA"}),
+    ],
+)
+def test_reads_a_division_and_a_state_as_filters(owner_client, text, filters):
+    assert owner_client.get("/programs", {"q": text}).json() == owner_client.get("/programs", filters).json()

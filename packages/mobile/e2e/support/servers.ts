@@ -22,7 +22,7 @@ export function getWebServers() {
         {
             command: `npm run dev:database && npm run dev:server -- --port ${API_PORT} --log-level warning`,
             cwd: REPOSITORY_ROOT,
-            env: { DATABASE_URL: getDatabaseUrl() },
+            env: { DATABASE_URL: getDatabaseUrl(), LOG_LEVEL: 'ERROR' },
             url: `${API_URL}/health`,
             timeout: 300_000,
         },

@@ -50,7 +50,7 @@ export const urlSchema = z
     .trim()
     .overwrite(normalizeUrl)
     .pipe(createTextSchema(MAX_URL_LENGTH))
-    .refine((url) => url === '' || WEB_URL_PATTERN.test(url), 'Enter a web link that starts with http:// or https://.');
+    .refine((url) => url === '' || WEB_URL_PATTERN.test(url), 'Enter a web link like example.com/your-page.');
 
 function removeThousandsSeparators(text: string): string {
     return GROUPED_NUMBER_PATTERN.test(text) ? text.replaceAll(',', '') : text;
@@ -60,7 +60,7 @@ function createRangeSchema({ min, max, decimalPlaces = 0 }: NumberRules) {
     const precisionMessage =
         decimalPlaces === 0 ? 'Enter a whole number.' : `Use at most ${formatCount(decimalPlaces, 'decimal place')}.`;
     return z
-        .number('Enter a number.')
+        .number('Enter one number, without units.')
         .min(min, `The minimum is ${min.toLocaleString('en-US')}.`)
         .max(max, `The maximum is ${max.toLocaleString('en-US')}.`)
         .refine((value) => Number(value.toFixed(decimalPlaces)) === value, precisionMessage);
@@ -78,7 +78,7 @@ function createNumericTextSchema(rules: NumberRules, normalizeText: (text: strin
 
 /** Accepts a decimal comma too, because the decimal keypad of some regions has no period. */
 export function createNumberSchema(rules: NumberRules) {
-    return createNumericTextSchema(rules, (text) => text.replace(DECIMAL_COMMA_PATTERN, '.'), 'Enter a number.');
+    return createNumericTextSchema(rules, (text) => text.replace(DECIMAL_COMMA_PATTERN, '.'), 'Enter one number, without units.');
 }
 
 export function createDollarSchema({ max }: { max: number }) {

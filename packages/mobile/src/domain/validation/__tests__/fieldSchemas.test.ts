@@ -53,8 +53,8 @@ describe('createNumberSchema', () => {
 
     it.each([
         ['5.01', 'The maximum is 5.'],
-        ['A+', 'Enter a number.'],
-        ['0x1', 'Enter a number.'],
+        ['A+', 'Enter one number, without units.'],
+        ['0x1', 'Enter one number, without units.'],
     ])('rejects "%s" with "%s"', (text, expected) => {
         expect(getErrorMessage(schema, text)).toBe(expected);
     });
@@ -84,7 +84,7 @@ describe('urlSchema', () => {
         'alex@example.com',
         'https://',
     ])('rejects "%s"', (text) => {
-        expect(getErrorMessage(urlSchema, text)).toBe('Enter a web link that starts with http:// or https://.');
+        expect(getErrorMessage(urlSchema, text)).toBe('Enter a web link like example.com/your-page.');
     });
 
     it('counts the added scheme towards the length limit', () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Template } from '@/domain/records';
 import { selectContactLogs, selectDrafts } from '@/state/records/recordSelectors';
@@ -54,6 +54,16 @@ describe('"Log this contact?"', () => {
         await pressButton('I didn’t send it');
 
         expect(screen.queryByText('Did this message go out?')).toBeNull();
+    });
+
+    it('leaves a screen open that a notification opened meanwhile', async () => {
+        const { services, getPathname } = await renderCompose();
+        await pressButton('Send');
+        await act(async () => services.notifications.tapNotification({ kind: 'upNext' }));
+
+        await pressButton('Log it');
+
+        expect(getPathname()).toBe('/up-next');
     });
 
     it('is not asked after the composer reports a cancel', async () => {

@@ -1,3 +1,6 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
+
 import { AppText } from '@/components/common/AppText';
 import { FormScreen } from '@/components/common/FormScreen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -6,13 +9,13 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
 
-import { SentMessage } from '../history/SentMessage';
 import { ComposeForm } from './ComposeForm';
 import { ComposeMenu } from './ComposeMenu';
 import { SendFooter } from './SendFooter';
 import { UnconfirmedSendNotice } from './UnconfirmedSendNotice';
 import { useComposer } from './useComposer';
 import { useSendMessage, type SendOutcome } from './useSendMessage';
+import { SentMessage } from '../history/SentMessage';
 
 interface SingleMessageComposerProps {
     initialComposition: Composition;
@@ -25,7 +28,19 @@ export function SingleMessageComposer({ initialComposition }: SingleMessageCompo
     const composer = useComposer(initialComposition);
     const { savedDraft } = composer;
 
+    // Before "Log this contact?" is answered, a notification can open another screen, or the session can end.
+    const isFocusedRef = useRef(false);
+    useFocusEffect(
+        useCallback(() => {
+            isFocusedRef.current = true;
+            return () => {
+                isFocusedRef.current = false;
+            };
+        }, [])
+    );
+
     const handleSent = (outcome: SendOutcome) => {
+        if (!isFocusedRef.current) return;
         goBack();
         showSnackbar(outcome === 'logged' ? 'Sent and logged' : 'Marked as sent');
     };

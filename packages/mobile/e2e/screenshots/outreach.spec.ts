@@ -50,7 +50,7 @@ test('template editor', async ({ page }) => {
 });
 
 test('Compose', async ({ page }) => {
-    await signIn(page, { demo: 'highSchool', route: `/compose?programId=${ST_EDWARDS}` });
+    await signIn(page, { demo: 'highSchool', route: `/compose?programId=${ST_EDWARDS}&templateId=pitcher-introduction` });
     await waitForRecipient(page);
     await captureScreen(page, 'compose-missing-info');
     await getButton(page, /^Recipient/).click();
@@ -87,7 +87,7 @@ test('Compose notices', async ({ page }) => {
 });
 
 test('Compose in portal mode', async ({ page }) => {
-    await signIn(page, { demo: 'portal', route: `/compose?programId=${UT_TYLER}` });
+    await signIn(page, { demo: 'portal', route: `/compose?programId=${UT_TYLER}&templateId=transfer-introduction` });
     await waitForRecipient(page);
     await captureScreen(page, 'compose-portal');
     await getButton(page, 'AI Generate').click();

@@ -1,6 +1,7 @@
 import { formatShortDate, toCalendarDate, type CalendarDate } from '@/domain/dates';
+import { findLatestLog } from '@/domain/pipeline/contactLogs';
 import { isPitchingPosition } from '@/domain/profile/choices';
-import type { Profile, Template } from '@/domain/records';
+import type { ContactLog, Profile, Template } from '@/domain/records';
 import { joinFacts } from '@/domain/text';
 
 import { DIRECT_MESSAGES, TRANSFER_DM } from './builtInTemplates/directMessages';
@@ -19,6 +20,8 @@ export const BUILT_IN_TEMPLATES: readonly BuiltInTemplate[] = [
     ...FOLLOW_UP_EMAILS,
     ...DIRECT_MESSAGES,
 ];
+
+const NEXT_TEMPLATE_IDS: Record<ContactLog['direction'], string> = { outbound: 'follow-up', inbound: 'reply' };
 
 export function isBuiltInTemplate(template: MessageTemplate): template is BuiltInTemplate {
     return 'description' in template;
@@ -39,6 +42,12 @@ export function listBuiltInTemplates(profile: Profile | null): BuiltInTemplate[]
 
 export function findTemplate(templateId: string | null | undefined, ownTemplates: readonly Template[]): MessageTemplate | null {
     return [...ownTemplates, ...BUILT_IN_TEMPLATES].find(({ id }) => id === templateId) ?? null;
+}
+
+/** Returns the email that continues the conversation in `logs`, or the introduction when there is none. */
+export function chooseDefaultTemplate(profile: Profile | null, logs: readonly ContactLog[]): MessageTemplate {
+    const latestLog = findLatestLog(logs);
+    return findTemplate(latestLog && NEXT_TEMPLATE_IDS[latestLog.direction], []) ?? getIntroductionTemplate(profile);
 }
 
 export function describeTemplate(template: MessageTemplate, today: CalendarDate): string {

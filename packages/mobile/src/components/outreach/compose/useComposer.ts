@@ -54,7 +54,7 @@ export function useComposer(initialComposition: Composition, sharedReplacements:
         updateComposition({ ...composition, editedMessage: buildEditedMessage(changes) });
 
     const requestChange = async (change: CompositionChange) => {
-        const changed = applyChangeKeepingEdits(composition, change);
+        const changed = applyChangeKeepingEdits(latestComposition, change);
         if (changed) return updateComposition(changed);
 
         const coachName = composition.editedMessage?.coachName;
@@ -66,7 +66,7 @@ export function useComposer(initialComposition: Composition, sharedReplacements:
         });
         if (!isConfirmed) return;
         flushSave();
-        updateComposition(restartComposition(composition, change, services.createUuid()));
+        updateComposition(restartComposition(latestComposition, change, services.createUuid()));
     };
 
     const insertGeneratedMessage = (generated: Message) => {

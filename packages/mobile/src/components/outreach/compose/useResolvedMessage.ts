@@ -7,7 +7,7 @@ import { listMessageWarnings, listOtherSchoolNames } from '@/domain/outreach/mes
 import { listMissingItems } from '@/domain/outreach/missingInfo';
 import { fillPlaceholders, replacePlaceholders } from '@/domain/outreach/placeholders';
 import { findSendBlocker } from '@/domain/outreach/sendBlocker';
-import { findTemplate, getIntroductionTemplate } from '@/domain/outreach/templateCatalog';
+import { chooseDefaultTemplate, findTemplate } from '@/domain/outreach/templateCatalog';
 import { getContactNotice } from '@/domain/pipeline/contactRules';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCoaches } from '@/hooks/useCoaches';
@@ -29,18 +29,21 @@ export function useResolvedMessage(composition: Composition, sharedReplacements:
     const coaches = useCoaches(programId);
 
     const chosenTemplate = findTemplate(composition.templateId, ownTemplates);
-    const template = chosenTemplate ?? getIntroductionTemplate(profile);
-    const source = editedMessage ?? template;
+    const channel = (editedMessage ?? chosenTemplate)?.channel ?? 'email';
 
     // A message for one coach never falls back to another, even after that coach leaves the staff.
     const addressedCoachId = (editedMessage && getCoachId(editedMessage)) ?? composition.coachId;
-    const defaultCoach = addressedCoachId ? null : chooseDefaultCoach(coaches, programLogs, source.channel);
+    const defaultCoach = addressedCoachId ? null : chooseDefaultCoach(coaches, programLogs, channel);
     const coach = coaches.find(({ id }) => id === addressedCoachId) ?? defaultCoach;
+
+    // A log that names no coach counts as contact with the default coach only.
+    const coachLogs = programLogs.filter((log) => (getCoachId(log) ?? defaultCoach?.id) === coach?.id);
+    const template = chosenTemplate ?? chooseDefaultTemplate(profile, coachLogs);
 
     const values = buildMergeValues({ profile, program, coach, today });
     const mergedMessage = editedMessage
-        ? mapMessageText(source, (text) => fillPlaceholders(text, values))
-        : renderMessage(source, values);
+        ? mapMessageText(editedMessage, (text) => fillPlaceholders(text, values))
+        : renderMessage(template, values);
     const message = mapMessageText(mergedMessage, (text) => replacePlaceholders(text, sharedReplacements));
     const otherSchoolNames = program ? listOtherSchoolNames(program, Object.values(savedPrograms)) : [];
 

@@ -9,15 +9,16 @@ interface ProgramFactsProps {
     program: ProgramSummary;
 }
 
-/** Inline text for the subtitle of a ListRow. A line that is too long wraps before the location, not inside it. */
+/** Inline text for the subtitle of a ListRow. A long line wraps before a separator, and never inside the location. */
 export function ProgramFacts({ program }: ProgramFactsProps) {
     const location = formatLocation(program).replaceAll(' ', NO_BREAK_SPACE);
+    const facts = joinFacts([formatConference(program.conference), location]);
     return (
         <>
             <AppText variant="captionStrong" color="muted">
                 {program.division}
             </AppText>
-            {` · ${joinFacts([formatConference(program.conference), location])}`}
+            {` · ${facts}`.replaceAll('· ', `·${NO_BREAK_SPACE}`)}
         </>
     );
 }

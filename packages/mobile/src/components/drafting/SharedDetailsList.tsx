@@ -15,7 +15,7 @@ interface SharedDetailsListProps {
 export function SharedDetailsList({ details }: SharedDetailsListProps) {
     return (
         <>
-            <AppText>To write a draft, Leadoff sends part of your profile to the AI model on its own server.</AppText>
+            <AppText>To write a draft, part of your profile goes to an AI model on Leadoff’s server.</AppText>
             <Notice
                 tone="success"
                 icon="shield-check-outline"

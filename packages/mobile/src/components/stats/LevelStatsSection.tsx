@@ -24,7 +24,7 @@ export function LevelStatsSection({ season, levels, category, onChangeCategory }
         <>
             <Notice
                 title="Each level plays itself"
-                message="So typical numbers are nearly equal everywhere, and high-school numbers don’t translate. Playing time, cost and who writes back will tell you more."
+                message="Typical numbers are nearly equal everywhere, and high-school numbers don’t translate. Playing time, cost and who writes back will tell you more."
             />
             <SegmentedControl label="Players" options={CATEGORY_OPTIONS} value={category} onChange={onChangeCategory} />
             <TypicalLinesSection key={category} category={category} levels={levels} />

@@ -1,4 +1,4 @@
-import { isMergeToken } from './mergeFields';
+import { isMergeToken, MERGE_TOKENS } from './mergeFields';
 import { FRAGMENT_PATTERN, TOKEN_PATTERN } from './templateSyntax';
 
 const EXCERPT_LENGTH = 24;
@@ -10,7 +10,10 @@ export function findTemplateError(template: string): string | null {
 
 function findUnknownTokenError(template: string): string | null {
     const match = [...template.matchAll(TOKEN_PATTERN)].find(([, name = '']) => !isMergeToken(name));
-    return match ? `${match[0]} isn’t a field. Remove it, or pick one with Insert field.` : null;
+    if (!match) return null;
+    const similarToken = MERGE_TOKENS.find((token) => token.toLowerCase() === match[1]?.replace(/[\s_]/g, '').toLowerCase());
+    const advice = similarToken ? `Did you mean {${similarToken}}?` : 'Remove it, or pick one with Insert field.';
+    return `${match[0]} isn’t a field. ${advice}`;
 }
 
 function findFragmentError(template: string): string | null {

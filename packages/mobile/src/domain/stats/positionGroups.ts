@@ -1,5 +1,5 @@
-import { isPitchingPosition, type Position } from '../profile/choices';
 import type { PositionGroup, PositionGroupSummary, RosterSummary, StatCategory } from './types';
+import { isPitchingPosition, type Position } from '../profile/choices';
 
 export interface PositionRoom {
     group: PositionGroup;

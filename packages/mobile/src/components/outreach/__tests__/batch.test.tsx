@@ -1,8 +1,8 @@
-import { removeSchool } from '@/state/pipeline/pipelineThunks';
-import { deleteRecord } from '@/state/records/recordThunks';
 import { act, screen } from '@testing-library/react-native';
 
+import { removeSchool } from '@/state/pipeline/pipelineThunks';
 import { selectDrafts } from '@/state/records/recordSelectors';
+import { deleteRecord } from '@/state/records/recordThunks';
 import { ANGELO_STATE, buildPipelineEntry, buildTemplate, UT_TYLER } from '@test/builders';
 import { editBody, enterText, getPreviewBody, pressButton, pressControl } from '@test/outreachActions';
 import { advanceTime, launchApp, renderApp } from '@test/renderApp';

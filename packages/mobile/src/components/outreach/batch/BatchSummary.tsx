@@ -44,7 +44,7 @@ export function BatchSummary({ batch }: BatchSummaryProps) {
                     icon="check"
                     iconTone="success"
                     title={`${formatCount(sentCount, 'message')} sent`}
-                    message="For each one you logged, Pipeline tells you when it’s time to follow up."
+                    message="Once a message is logged, Pipeline tells you when it’s time to follow up."
                 />
             ) : (
                 <EmptyState

@@ -1,9 +1,9 @@
-import { syncFromOtherDevice } from '@test/otherDevice';
 import { screen } from '@testing-library/react-native';
 
 import type { Profile } from '@/domain/records';
 import { selectProfile } from '@/state/records/recordSelectors';
 import { buildProfile } from '@test/builders';
+import { syncFromOtherDevice } from '@test/otherDevice';
 import { renderApp } from '@test/renderApp';
 
 async function renderProfile(fields: Partial<Profile> = {}) {
@@ -61,6 +61,18 @@ describe('a section editor', () => {
         await pressSave();
 
         expect(getProfile()?.positions).toEqual(['SS', 'RHP']);
+    });
+
+    it.each([
+        [null, 'L'],
+        ['R', 'R'],
+    ] as const)('turns the throwing arm %p into %p when LHP is chosen', async (throws, expected) => {
+        const { user, pressSave, getProfile } = await openEditor('Athletic', { throws });
+
+        await user.press(screen.getByRole('checkbox', { name: 'LHP' }));
+        await pressSave();
+
+        expect(getProfile()?.throws).toBe(expected);
     });
 
     it('names the limit at a field that is out of range', async () => {

@@ -6,6 +6,7 @@ import { FormChipGroup } from '@/components/common/FormChipGroup';
 import { FormTextField } from '@/components/common/FormTextField';
 import { inputPresets } from '@/components/common/inputPresets';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { isPitchingPosition, type Position } from '@/domain/profile/choices';
 import { athleticSchema, toProfileFormValues } from '@/domain/profile/formSchemas';
 
 import { createFieldBinder, type EditorProps } from './editorProps';
@@ -22,12 +23,20 @@ export function AthleticEditor({ profile, focusedField }: EditorProps) {
     const form = useForm({ resolver: zodResolver(athleticSchema), defaultValues: toProfileFormValues(profile) });
     const bindField = createFieldBinder(form, focusedField);
     const { control } = form;
+
+    const handlePositionsChange = (positions: Position[]) => {
+        form.setValue('positions', positions, { shouldDirty: true });
+        const pitchingPosition = positions.find(isPitchingPosition);
+        if (pitchingPosition && form.getValues('throws') === null) {
+            form.setValue('throws', pitchingPosition === 'LHP' ? 'L' : 'R', { shouldDirty: true });
+        }
+    };
     return (
         <EditorScreen section="athletic" form={form}>
             <Controller
                 control={control}
                 name="positions"
-                render={({ field }) => <PositionPicker value={field.value} onChange={field.onChange} />}
+                render={({ field }) => <PositionPicker value={field.value} onChange={handlePositionsChange} />}
             />
             <FormChipGroup {...bindField('bats')} options={BATS_OPTIONS} isClearable />
             <FormChipGroup {...bindField('throws')} options={THROWS_OPTIONS} isClearable />

@@ -73,7 +73,7 @@ describe.each(BUILT_IN_TEMPLATES)('built-in template $id', (template) => {
 });
 
 describe('built-in templates', () => {
-    it.each(selectTemplates('follow-up', 'reply', 'camp-interest', 'visit-thanks', 'follow-up-dm'))(
+    it.each(selectTemplates('follow-up', 'reply', 'camp-interest', 'visit-thanks', 'commitment-thanks', 'follow-up-dm'))(
         '$id has no placeholder with only a name and a graduation year',
         (template) => {
             expect(listPlaceholderTexts(renderMessage(template, buildValues(buildProfile())))).toEqual([]);

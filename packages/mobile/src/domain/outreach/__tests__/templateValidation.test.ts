@@ -13,7 +13,7 @@ describe('findTemplateError', () => {
     });
 
     it.each([
-        ['My {GPA}', '{GPA} isn’t a field. Remove it, or pick one with Insert field.'],
+        ['My {whip}', '{whip} isn’t a field. Remove it, or pick one with Insert field.'],
         ['{toString}', '{toString} isn’t a field. Remove it, or pick one with Insert field.'],
         ['Hi [[from {city}\nBye', '“[[from {city}” has no closing ]].'],
         ['from {city}]] Bye', '“from {city}]]” has no opening [[.'],
@@ -24,5 +24,13 @@ describe('findTemplateError', () => {
         ['At Event] today', '“At Event]” has no opening [.'],
     ])('names the error in %p', (template, expected) => {
         expect(findTemplateError(template)).toBe(expected);
+    });
+
+    it.each([
+        ['{firstname}', '{firstName}'],
+        ['{First Name}', '{firstName}'],
+        ['{GPA}', '{gpa}'],
+    ])('suggests a spelling for %s', (template, expectedToken) => {
+        expect(findTemplateError(template)).toBe(`${template} isn’t a field. Did you mean ${expectedToken}?`);
     });
 });

@@ -109,4 +109,18 @@ What is the next step, and is there anything you need from me?
 
 ${SIGNATURE}`,
     },
+    {
+        id: 'commitment-thanks',
+        name: 'Thanks, I’ve committed',
+        description: 'Tell the other coaches',
+        channel: 'email',
+        subject: `Thank you: ${SUBJECT_IDENTITY}`,
+        body: `${GREETING}
+
+I've committed to another school, and I wanted you to hear it from me.
+
+I'm grateful for the time you and your staff put into recruiting me, and I wish {schoolName} a great season.
+
+${SIGNATURE}`,
+    },
 ];

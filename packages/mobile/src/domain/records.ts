@@ -42,3 +42,12 @@ export type RecordFields<Type extends RecordType> = Omit<RecordsByType[Type], 'i
 export type RecordChange<Type extends RecordType = RecordType> = {
     [Key in Type]: { type: Key; id: string; fields: RecordFields<Key> | null };
 }[Type];
+
+export function createRecordChange<Type extends RecordType>(
+    type: Type,
+    id: string,
+    fields: RecordFields<Type> | null
+): RecordChange {
+    // TypeScript cannot narrow a generic pair of `type` and `fields` to one member of the union.
+    return { type, id, fields } as RecordChange;
+}

@@ -47,6 +47,11 @@ export function selectProfile(state: RootState): Profile | null {
     return selectRecordById(state, 'profiles', PROFILE_ID) ?? null;
 }
 
+/** Returns the postal code of the player's state, or an empty string. */
+export function selectHomeState(state: RootState): string {
+    return selectProfile(state)?.state ?? '';
+}
+
 /** Returns the server's reasons for refusing the record's current version, or null. */
 export function selectRejection(state: RootState, type: RecordType, id: string): RejectedFields | null {
     return state.records[type][id]?.rejection ?? null;

@@ -1,5 +1,6 @@
+import { pickChangedFields } from '@/domain/changedFields';
 import { getKeyedRecordId } from '@/domain/recordIds';
-import type { RecordChange, RecordFields, RecordType } from '@/domain/records';
+import { createRecordChange, type RecordChange, type RecordFields, type RecordType } from '@/domain/records';
 import { createMissingEntries } from '@/domain/sync/blankEntries';
 import { createPendingRecord } from '@/domain/sync/localRecords';
 import { getEditTimestamp } from '@/domain/sync/timestamps';
@@ -8,11 +9,6 @@ import type { AppThunk } from '../types';
 import { selectRecordById } from './recordSelectors';
 import { pipelineEntryAdded } from './recordsSlice';
 import { writeRecords } from './writeRecords';
-
-function createChange<Type extends RecordType>(type: Type, id: string, fields: RecordFields<Type> | null): RecordChange {
-    // TypeScript cannot narrow a generic pair of `type` and `fields` to one member of the union.
-    return { type, id, fields } as RecordChange;
-}
 
 /** Applies `changes` in one state update, and returns the changes that undo them. */
 export function applyRecordChanges(changes: readonly RecordChange[]): AppThunk<RecordChange[]> {
@@ -23,7 +19,7 @@ export function applyRecordChanges(changes: readonly RecordChange[]): AppThunk<R
             createPendingRecord(change, getEditTimestamp(change, previousState.records[change.type][change.id], now))
         );
         dispatch(writeRecords(records));
-        return changes.map(({ type, id }) => createChange(type, id, selectRecordById(previousState, type, id) ?? null));
+        return changes.map(({ type, id }) => createRecordChange(type, id, selectRecordById(previousState, type, id) ?? null));
     };
 }
 
@@ -33,7 +29,7 @@ export function saveRecord<Type extends RecordType>(
     fields: RecordFields<Type> & { id?: string }
 ): AppThunk<RecordChange[]> {
     return (dispatch, _getState, { services }) => {
-        const change = createChange(type, fields.id ?? services.createUuid(), fields);
+        const change = createRecordChange(type, fields.id ?? services.createUuid(), fields);
         return dispatch(applyRecordChanges([{ ...change, id: getKeyedRecordId(change) ?? change.id }]));
     };
 }
@@ -46,7 +42,23 @@ export function updateRecord<Type extends RecordType>(
 ): AppThunk<RecordChange[]> {
     return (dispatch, getState) => {
         const record = selectRecordById(getState(), type, id);
-        return record ? dispatch(applyRecordChanges([createChange(type, id, { ...record, ...fields })])) : [];
+        return record ? dispatch(applyRecordChanges([createRecordChange(type, id, { ...record, ...fields })])) : [];
+    };
+}
+
+/**
+ * Saves a form that was opened on `openedRecord`. Fields that the player left alone keep any value that has synced since,
+ * and a record that was deleted meanwhile is restored.
+ */
+export function saveEdits<Type extends RecordType>(
+    type: Type,
+    openedRecord: RecordFields<Type> & { id: string },
+    formFields: Partial<RecordFields<Type>>
+): AppThunk<RecordChange[]> {
+    return (dispatch, getState) => {
+        const currentRecord = selectRecordById(getState(), type, openedRecord.id) ?? openedRecord;
+        const changedFields = pickChangedFields<RecordFields<Type>>(openedRecord, formFields);
+        return dispatch(saveRecord(type, { ...currentRecord, ...changedFields }));
     };
 }
 

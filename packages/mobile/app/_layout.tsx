@@ -6,7 +6,7 @@ import { useAppColorScheme } from '@/components/app/useAppColorScheme';
 import { useLaunch } from '@/components/app/useLaunch';
 import { UiProviders } from '@/components/common/UiProviders';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectSessionPhase } from '@/state/session/sessionSelectors';
+import { selectAccountId, selectSessionPhase } from '@/state/session/sessionSelectors';
 
 export { AppErrorBoundary as ErrorBoundary } from '@/components/common/AppErrorBoundary';
 
@@ -14,13 +14,14 @@ export default function RootLayout() {
     const hasLaunched = useLaunch();
     const colorScheme = useAppColorScheme();
     const phase = useAppSelector(selectSessionPhase);
+    const accountId = useAppSelector(selectAccountId);
 
     // Mounting the guards before the session is known would redirect a deep link.
     if (!hasLaunched) {
         return null;
     }
     return (
-        <UiProviders colorScheme={colorScheme}>
+        <UiProviders colorScheme={colorScheme} accountId={accountId}>
             <StatusBar style="light" />
             <AppStack>
                 <Stack.Screen name="index" />

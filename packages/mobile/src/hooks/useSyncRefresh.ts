@@ -1,18 +1,10 @@
-import { useCallback, useState } from 'react';
-
 import { requestSync } from '@/state/sync/syncThunks';
 
 import { useAppDispatch } from './useAppStore';
+import { usePullToRefresh } from './usePullToRefresh';
 
-/** A sync that the player asks for. `isRefreshing` stays false during background syncs. */
-export function useSyncRefresh(): { isRefreshing: boolean; refresh: () => void } {
+/** A sync that the player asks for. */
+export function useSyncRefresh() {
     const dispatch = useAppDispatch();
-    const [isRefreshing, setIsRefreshing] = useState(false);
-
-    const refresh = useCallback(() => {
-        setIsRefreshing(true);
-        void dispatch(requestSync()).finally(() => setIsRefreshing(false));
-    }, [dispatch]);
-
-    return { isRefreshing, refresh };
+    return usePullToRefresh(() => dispatch(requestSync()));
 }

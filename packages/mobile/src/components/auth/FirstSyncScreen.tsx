@@ -1,17 +1,17 @@
 import { Button } from '@/components/common/Button';
 import { ErrorState } from '@/components/common/ErrorState';
+import { useSignOutFlow } from '@/components/settings/useSignOutFlow';
 import { SYNC_FAILURE_TEXT } from '@/components/sync/syncText';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectIsOnline } from '@/state/device/deviceSelectors';
-import { signOut } from '@/state/session/sessionThunks';
 import { selectSyncFailure } from '@/state/sync/syncSelectors';
 
 import { StatusScreen } from './StatusScreen';
 import { WaitingState } from './WaitingState';
 
 export function FirstSyncScreen() {
-    const dispatch = useAppDispatch();
+    const { isSending, startSignOut } = useSignOutFlow();
     const failure = useAppSelector((state) => (selectIsOnline(state) ? selectSyncFailure(state) : 'unreachable'));
     const { isRefreshing, refresh } = useSyncRefresh();
 
@@ -24,7 +24,7 @@ export function FirstSyncScreen() {
                     isOffline={failure === 'unreachable'}
                     onRetry={refresh}
                 >
-                    <Button label="Sign out" variant="text" onPress={() => dispatch(signOut())} />
+                    <Button label="Sign out" variant="text" isLoading={isSending} onPress={startSignOut} />
                 </ErrorState>
             ) : (
                 <WaitingState title="Loading your account" message="Checking for schools, offers and messages you’ve saved." />

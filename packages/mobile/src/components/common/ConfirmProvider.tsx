@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
@@ -11,10 +11,12 @@ import { Button } from './Button';
 const MAX_DIALOG_WIDTH = 400;
 
 interface ConfirmProviderProps {
+    /** A change cancels the open dialog, whose text and action belong to the previous account. */
+    accountId?: string | null;
     children: ReactNode;
 }
 
-export function ConfirmProvider({ children }: ConfirmProviderProps) {
+export function ConfirmProvider({ accountId, children }: ConfirmProviderProps) {
     const [options, setOptions] = useState<ChoiceOptions>({ title: '', choices: [] });
     const [isVisible, setIsVisible] = useState(false);
     const resolveRef = useRef<(choiceIndex: number | null) => void>(null);
@@ -38,6 +40,9 @@ export function ConfirmProvider({ children }: ConfirmProviderProps) {
         setIsVisible(false);
         resolveRef.current?.(choiceIndex);
     };
+
+    const cancelDialog = useEffectEvent(() => closeDialog(null));
+    useEffect(() => () => cancelDialog(), [accountId]);
 
     return (
         <ConfirmContext value={showDialog}>

@@ -12,11 +12,12 @@ import { SnackbarProvider } from './SnackbarProvider';
 
 interface UiProvidersProps {
     colorScheme: ColorScheme;
+    accountId?: string | null;
     children: ReactNode;
 }
 
 /** The nesting sets the stacking order: screens, then sheets (in Portal.Host), the dialog and the snackbar. */
-export function UiProviders({ colorScheme, children }: UiProvidersProps) {
+export function UiProviders({ colorScheme, accountId, children }: UiProvidersProps) {
     const theme = themes[colorScheme].content;
     const [openSheetCount, changeOpenSheetCount] = useReducer((count: number, delta: number) => count + delta, 0);
     const isSheetOpen = openSheetCount > 0;
@@ -25,7 +26,7 @@ export function UiProviders({ colorScheme, children }: UiProvidersProps) {
             <KeyboardProvider>
                 <PaperProvider theme={theme}>
                     <SnackbarProvider isSheetOpen={isSheetOpen}>
-                        <ConfirmProvider>
+                        <ConfirmProvider accountId={accountId}>
                             <OpenSheetContext value={changeOpenSheetCount}>
                                 <Portal.Host>
                                     <View

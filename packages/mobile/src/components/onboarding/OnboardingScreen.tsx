@@ -12,7 +12,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { trackEvent } from '@/state/analytics/analyticsThunks';
 import { saveRecord } from '@/state/records/recordThunks';
-import { selectSession } from '@/state/session/sessionSelectors';
+import { selectAccountEmail } from '@/state/session/sessionSelectors';
 
 import { IdentityStep } from './IdentityStep';
 import { ModeStep } from './ModeStep';
@@ -28,7 +28,7 @@ const STEP_HEADERS: Record<Step, { stepIndex: number; title: string; message: st
 
 export function OnboardingScreen() {
     const dispatch = useAppDispatch();
-    const accountEmail = useAppSelector((state) => selectSession(state)?.email ?? '');
+    const accountEmail = useAppSelector(selectAccountEmail);
     const [step, setStep] = useState<Step>('mode');
     const [mode, setMode] = useState<PlayerMode>('highSchool');
     const identityForm = useForm({

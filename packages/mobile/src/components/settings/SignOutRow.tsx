@@ -1,47 +1,9 @@
-import { useState } from 'react';
-
 import { ListRow } from '@/components/common/ListRow';
-import { formatCount } from '@/domain/text';
-import { useAppDispatch } from '@/hooks/useAppStore';
-import { useConfirm, type ChoiceOptions } from '@/hooks/useConfirm';
-import { signOut } from '@/state/session/sessionThunks';
-import { sendPendingChanges } from '@/state/sync/syncThunks';
 
-import { useDataExport } from './useDataExport';
-
-function buildDialog(unsyncedCount: number): ChoiceOptions<'export' | 'signOut'> {
-    if (unsyncedCount === 0) {
-        return {
-            title: 'Sign out?',
-            message: 'Your data will be removed from this phone. It stays in your account for the next time you sign in.',
-            choices: [{ value: 'signOut', label: 'Sign out' }],
-        };
-    }
-    return {
-        title: `${formatCount(unsyncedCount, 'change hasn’t', 'changes haven’t')} synced`,
-        message: 'Signing out removes your data from this phone. Anything that hasn’t synced will be gone for good.',
-        cancelLabel: 'Stay signed in',
-        choices: [
-            { value: 'export', label: 'Export my data first' },
-            { value: 'signOut', label: 'Sign out anyway', variant: 'danger' },
-        ],
-    };
-}
+import { useSignOutFlow } from './useSignOutFlow';
 
 export function SignOutRow() {
-    const dispatch = useAppDispatch();
-    const { choose } = useConfirm();
-    const startExport = useDataExport();
-    const [isSending, setIsSending] = useState(false);
-
-    async function handlePress() {
-        setIsSending(true);
-        const unsyncedCount = await dispatch(sendPendingChanges());
-        setIsSending(false);
-        const choice = await choose(buildDialog(unsyncedCount));
-        if (choice === 'export') await startExport();
-        if (choice === 'signOut') await dispatch(signOut());
-    }
+    const { isSending, startSignOut } = useSignOutFlow();
 
     return (
         <ListRow
@@ -49,7 +11,7 @@ export function SignOutRow() {
             subtitle={isSending ? 'Sending your latest changes…' : 'Removes your data from this phone'}
             icon="logout"
             isDisabled={isSending}
-            onPress={() => void handlePress()}
+            onPress={startSignOut}
         />
     );
 }

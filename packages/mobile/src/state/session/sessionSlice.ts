@@ -19,7 +19,10 @@ const sessionSlice = createSlice({
             state.status = 'signedOut';
         },
         sessionStorageFailed(state) {
-            state.status = 'storageFailed';
+            // Retry does not read an open account again, so it could not leave this status.
+            if (state.current === null) {
+                state.status = 'storageFailed';
+            }
         },
     },
     extraReducers: (builder) => {

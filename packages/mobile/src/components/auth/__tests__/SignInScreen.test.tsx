@@ -1,18 +1,24 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { PROFILE_ID } from '@/domain/recordIds';
+import { saveRecord } from '@/state/records/recordThunks';
+import { getRecordKeyPrefix } from '@/state/storageKeys';
 import { createErrorResponse } from '@dev/fakeApi/responses';
+import { buildTemplate } from '@test/builders';
+import { getServerAccount } from '@test/fakeServer';
+import { getButton } from '@test/queries';
 import { advanceTime, launchApp, renderApp, TEST_EMAIL } from '@test/renderApp';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 async function submitEmail({ user }: App, email = TEST_EMAIL) {
     await user.paste(screen.getByLabelText('Email'), email);
-    await user.press(screen.getByRole('button', { name: 'Email me a sign-in link' }));
+    await user.press(getButton('Email me a sign-in link'));
 }
 
 async function submitCode({ user, api }: App, code = api.database.signInEmails.get(TEST_EMAIL)?.code ?? '') {
     await user.paste(screen.getByLabelText('Code'), code);
-    await user.press(screen.getByRole('button', { name: 'Sign in' }));
+    await user.press(getButton('Sign in'));
     await advanceTime();
 }
 
@@ -41,7 +47,7 @@ describe('requesting an email', () => {
         await screen.findByText('Can’t reach Leadoff. Check your connection.');
 
         restoreEndpoint();
-        await app.user.press(screen.getByRole('button', { name: 'Retry' }));
+        await app.user.press(getButton('Retry'));
 
         expect(await screen.findByText('Check your email')).toBeOnTheScreen();
     });
@@ -60,7 +66,7 @@ describe('requesting an email', () => {
         unmount();
         const { user } = await launchApp(services);
 
-        await user.press(screen.getByRole('button', { name: 'I already have a code' }));
+        await user.press(getButton('I already have a code'));
 
         expect(await screen.findByText(TEST_EMAIL)).toBeOnTheScreen();
     });
@@ -94,7 +100,7 @@ describe('entering the code', () => {
     it('sends a new email on request', async () => {
         const { user, api } = await openCodeEntry();
 
-        await user.press(screen.getByRole('button', { name: 'Send a new email' }));
+        await user.press(getButton('Send a new email'));
 
         expect(api.listRequests('POST /auth/email')).toHaveLength(2);
     });
@@ -106,7 +112,7 @@ describe('entering the code', () => {
         await screen.findByText('Couldn’t load your account');
 
         restoreEndpoint();
-        await app.user.press(screen.getByRole('button', { name: 'Retry' }));
+        await app.user.press(getButton('Retry'));
 
         expect(await screen.findByText('Welcome to Leadoff')).toBeOnTheScreen();
     });
@@ -127,7 +133,7 @@ describe('Sign in with Apple', () => {
             nonce: 'nonce',
         });
 
-        await user.press(screen.getByRole('button', { name: 'Sign in with Apple' }));
+        await user.press(getButton('Sign in with Apple'));
 
         expect(await screen.findByText('Welcome to Leadoff')).toBeOnTheScreen();
     });
@@ -135,7 +141,7 @@ describe('Sign in with Apple', () => {
     it('sends nothing after a cancel', async () => {
         const { user, api } = await renderWithApple();
 
-        await user.press(screen.getByRole('button', { name: 'Sign in with Apple' }));
+        await user.press(getButton('Sign in with Apple'));
 
         expect(api.listRequests('POST /auth/apple')).toEqual([]);
     });
@@ -144,7 +150,7 @@ describe('Sign in with Apple', () => {
         const { user, services } = await renderWithApple();
         services.appleAuth.requestCredential.mockRejectedValue(new Error('ERR_REQUEST_UNKNOWN'));
 
-        await user.press(screen.getByRole('button', { name: 'Sign in with Apple' }));
+        await user.press(getButton('Sign in with Apple'));
 
         expect(await screen.findByText(/Try again, or use your email/)).toBeOnTheScreen();
     });
@@ -157,6 +163,20 @@ describe('at launch', () => {
         expect(await screen.findByText(/Your session expired/)).toBeOnTheScreen();
     });
 
+    it('warns of unsent changes before signing out of an account that must be pulled again', async () => {
+        const { api, services, store, unmount } = await renderApp();
+        api.overrideEndpoint('PUT /sync', () => 'networkError');
+        await act(async () => store.dispatch(saveRecord('templates', buildTemplate())));
+        unmount();
+        const profileKey = `${getRecordKeyPrefix(getServerAccount(api, TEST_EMAIL).id)}profiles/${PROFILE_ID}`;
+        services.storage.values.set(profileKey, 'corrupt');
+        const { user } = await launchApp(services);
+
+        await user.press(getButton('Sign out'));
+
+        expect(await screen.findByText('1 change hasn’t synced')).toBeOnTheScreen();
+    });
+
     it('opens the account on Retry after a storage failure', async () => {
         const { user } = await renderApp({
             beforeLaunch: ({ services }) =>
@@ -164,7 +184,7 @@ describe('at launch', () => {
         });
         await screen.findByText('Couldn’t open your saved data');
 
-        await user.press(screen.getByRole('button', { name: 'Retry' }));
+        await user.press(getButton('Retry'));
 
         expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
     });

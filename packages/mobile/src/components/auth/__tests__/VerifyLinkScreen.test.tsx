@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { selectSession } from '@/state/session/sessionSelectors';
 import { requestSignInEmail } from '@/state/session/sessionThunks';
 import type { FakeApi } from '@dev/fakeApi/createFakeApi';
+import { getButton } from '@test/queries';
 import { advanceTime, renderApp, TEST_EMAIL } from '@test/renderApp';
 
 const OTHER_EMAIL = 'sam@example.com';
@@ -34,11 +35,22 @@ describe('while signed out', () => {
         expect(api.listRequests('POST /auth/email/verify')).toEqual([]);
     });
 
+    it('does not offer the link while storage cannot be read', async () => {
+        const { api } = await renderApp({
+            isSignedIn: false,
+            beforeLaunch: ({ services }) => jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('I/O error')),
+        });
+
+        await openLink(api, OTHER_EMAIL);
+
+        expect(screen.getByText('Couldn’t open your saved data')).toBeOnTheScreen();
+    });
+
     it('says when the link has expired', async () => {
         const { api, user } = await renderApp({ isSignedIn: false });
         await openLink(api, OTHER_EMAIL, 0);
 
-        await user.press(screen.getByRole('button', { name: 'Yes, sign me in' }));
+        await user.press(getButton('Yes, sign me in'));
 
         expect(await screen.findByText('This link has expired')).toBeOnTheScreen();
     });
@@ -47,7 +59,7 @@ describe('while signed out', () => {
         const { api, user } = await renderApp({ isSignedIn: false });
         const restoreEndpoint = api.overrideEndpoint('POST /auth/email/verify', () => 'networkError');
         await openLink(api, OTHER_EMAIL);
-        await user.press(screen.getByRole('button', { name: 'Yes, sign me in' }));
+        await user.press(getButton('Yes, sign me in'));
 
         restoreEndpoint();
         await user.press(await screen.findByRole('button', { name: 'Retry' }));
@@ -58,7 +70,7 @@ describe('while signed out', () => {
     it('leads from a link without a token to sign-in', async () => {
         const { user, getPathname } = await renderApp({ isSignedIn: false, route: `/verify?email=${OTHER_EMAIL}` });
 
-        await user.press(screen.getByRole('button', { name: 'Back to Leadoff' }));
+        await user.press(getButton('Back to Leadoff'));
 
         expect(getPathname()).toBe('/sign-in');
     });
@@ -91,7 +103,7 @@ describe('while signed in', () => {
         const { api, user, store } = await renderApp({ route: '/profile' });
         await openLink(api, OTHER_EMAIL);
 
-        await user.press(screen.getByRole('button', { name: 'That’s not me' }));
+        await user.press(getButton('That’s not me'));
 
         expect(selectSession(store.getState())?.email).toBe(TEST_EMAIL);
     });
@@ -100,7 +112,7 @@ describe('while signed in', () => {
         const { api, user } = await renderApp({ route: '/profile' });
         await openLink(api, OTHER_EMAIL);
 
-        await user.press(screen.getByRole('button', { name: 'Yes, sign me in' }));
+        await user.press(getButton('Yes, sign me in'));
         await screen.findByText('Welcome to Leadoff');
 
         expect(screen.getByText(OTHER_EMAIL)).toBeOnTheScreen();

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectProfile } from '@/state/records/recordSelectors';
+import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
 
 async function chooseMode(modeLabel: string) {
     const app = await renderApp({ records: { profiles: [] } });
     await app.user.press(screen.getByRole('radio', { name: modeLabel }));
-    await app.user.press(screen.getByRole('button', { name: 'Continue' }));
+    await app.user.press(getButton('Continue'));
     return app;
 }
 
@@ -23,7 +24,7 @@ describe('a high-school player', () => {
     it('gets a profile with his answers', async () => {
         const { user, store } = await fillIdentity('High school');
 
-        await user.press(screen.getByRole('button', { name: 'Find programs' }));
+        await user.press(getButton('Find programs'));
 
         expect(selectProfile(store.getState())).toMatchObject({
             mode: 'highSchool',
@@ -36,7 +37,7 @@ describe('a high-school player', () => {
     it('ends on Discover', async () => {
         const { user, getPathname } = await fillIdentity('High school');
 
-        await user.press(screen.getByRole('button', { name: 'Find programs' }));
+        await user.press(getButton('Find programs'));
 
         expect(getPathname()).toBe('/discover');
     });
@@ -44,7 +45,7 @@ describe('a high-school player', () => {
     it('sees an error at each missing answer', async () => {
         const { user } = await chooseMode('High school');
 
-        await user.press(screen.getByRole('button', { name: 'Find programs' }));
+        await user.press(getButton('Find programs'));
 
         expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
             'Enter your first name.',
@@ -57,8 +58,8 @@ describe('a high-school player', () => {
     it('keeps his answers after going back a step', async () => {
         const { user } = await fillIdentity('High school');
 
-        await user.press(screen.getByRole('button', { name: 'Back' }));
-        await user.press(screen.getByRole('button', { name: 'Continue' }));
+        await user.press(getButton('Back'));
+        await user.press(getButton('Continue'));
 
         expect(screen.getByLabelText('Last name')).toHaveDisplayValue('Demo');
     });
@@ -73,14 +74,14 @@ describe('a transfer', () => {
 
     it('gets a profile with his college, eligibility and dates', async () => {
         const { user, store } = await fillIdentity('Transfer portal');
-        await user.press(screen.getByRole('button', { name: 'Continue' }));
+        await user.press(getButton('Continue'));
 
         await user.paste(screen.getByLabelText('Current college'), 'Cisco College');
         await user.press(screen.getByRole('radio', { name: '2' }));
-        await user.press(screen.getByRole('button', { name: /^Window close date/ }));
+        await user.press(getButton(/^Window close date/));
         fireEvent.changeText(screen.getByLabelText('Calendar'), '2027-06-30');
-        await user.press(screen.getByRole('button', { name: 'Done' }));
-        await user.press(screen.getByRole('button', { name: 'Find programs' }));
+        await user.press(getButton('Done'));
+        await user.press(getButton('Find programs'));
 
         expect(selectProfile(store.getState())).toMatchObject({
             mode: 'portal',
@@ -93,9 +94,9 @@ describe('a transfer', () => {
 
     it('can skip the transfer details', async () => {
         const { user, getPathname } = await fillIdentity('Transfer portal');
-        await user.press(screen.getByRole('button', { name: 'Continue' }));
+        await user.press(getButton('Continue'));
 
-        await user.press(screen.getByRole('button', { name: 'Skip for now' }));
+        await user.press(getButton('Skip for now'));
 
         expect(getPathname()).toBe('/discover');
     });

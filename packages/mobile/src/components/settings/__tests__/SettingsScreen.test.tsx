@@ -11,11 +11,12 @@ import {
     buildProfile,
     buildTemplate,
 } from '@test/builders';
+import { getButton } from '@test/queries';
 import { renderApp, TEST_EMAIL } from '@test/renderApp';
 
 async function exportFromSettings(options: Parameters<typeof renderApp>[0]) {
     const { user, services } = await renderApp({ ...options, route: '/settings' });
-    await user.press(screen.getByRole('button', { name: /Export my data/ }));
+    await user.press(getButton(/Export my data/));
     const [{ fileName, json }] = services.sharing.shareJson.mock.lastCall;
     return { fileName, content: JSON.parse(json) };
 }
@@ -37,7 +38,7 @@ it('switches the appearance', async () => {
 it('credits the data sources under About', async () => {
     const { user } = await renderApp({ route: '/settings' });
 
-    await user.press(screen.getByRole('button', { name: /About Leadoff/ }));
+    await user.press(getButton(/About Leadoff/));
 
     expect(screen.getByText(/NCAA statistics, compiled by Joseph Armstrong/)).toBeOnTheScreen();
 });
@@ -95,7 +96,7 @@ describe('export', () => {
         const { user, services } = await renderApp({ route: '/settings' });
         services.sharing.shareJson.mockRejectedValue(new Error('No space left on device'));
 
-        await user.press(screen.getByRole('button', { name: /Export my data/ }));
+        await user.press(getButton(/Export my data/));
 
         expect(await screen.findByText(/Couldn’t export your data/)).toBeOnTheScreen();
     });

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { Offer } from '@/domain/records';
 import { saveRecord } from '@/state/records/recordThunks';
 import { buildOffer, buildPipelineEntry } from '@test/builders';
+import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
 
 const invalidOffer = buildOffer({ amountPerYearUsd: 150_000 });
@@ -26,7 +27,7 @@ it('lists a pending change with its school', async () => {
 
     await saveOffers([buildOffer()]);
 
-    expect(screen.getByRole('button', { name: /Offer/ })).toHaveTextContent(/Angelo State/);
+    expect(getButton(/Offer/)).toHaveTextContent(/Angelo State/);
 });
 
 it('counts the pending changes that it does not list', async () => {
@@ -46,7 +47,7 @@ it('names the field of a rejected change', async () => {
 it('opens a rejected offer in its editor', async () => {
     await saveOffers([invalidOffer]);
 
-    await app.user.press(screen.getByRole('button', { name: /Offer/ }));
+    await app.user.press(getButton(/Offer/));
 
     expect(app.getPathname()).toBe(`/offer/${invalidOffer.id}/edit`);
 });
@@ -56,7 +57,7 @@ it('sends the queue on Sync now', async () => {
     await saveOffers([buildOffer()]);
     endFailure();
 
-    await app.user.press(screen.getByRole('button', { name: 'Sync now' }));
+    await app.user.press(getButton('Sync now'));
     await advanceTime();
 
     expect(screen.getByRole('heading', { name: 'Up to date' })).toBeOnTheScreen();

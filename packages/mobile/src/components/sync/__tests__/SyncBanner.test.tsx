@@ -5,6 +5,7 @@ import type { FakeOutcome } from '@dev/fakeApi/axiosAdapter';
 import { createErrorResponse } from '@dev/fakeApi/responses';
 import { buildTemplate } from '@test/builders';
 import { CAPTIVE_PORTAL_RESPONSE } from '@test/fakeServer';
+import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
 
 let app: Awaited<ReturnType<typeof renderApp>>;
@@ -57,7 +58,7 @@ it('clears the storage error after a successful retry', async () => {
     await saveTemplate();
     multiSet.mockRestore();
 
-    await app.user.press(screen.getByRole('button', { name: 'Retry' }));
+    await app.user.press(getButton('Retry'));
     await advanceTime();
 
     expect(screen.queryByText('Couldn’t save to this phone')).not.toBeOnTheScreen();
@@ -66,7 +67,7 @@ it('clears the storage error after a successful retry', async () => {
 it('leads from a rejected change to the sync screen', async () => {
     await saveTemplate(buildTemplate({ name: 'a'.repeat(201) }));
 
-    await app.user.press(screen.getByRole('button', { name: 'Review' }));
+    await app.user.press(getButton('Review'));
 
     expect(app.getPathname()).toBe('/settings/sync');
 });

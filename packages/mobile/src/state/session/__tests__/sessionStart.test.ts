@@ -1,3 +1,4 @@
+import { selectProfile } from '@/state/records/recordSelectors';
 import { saveRecord } from '@/state/records/recordThunks';
 import type { FakeApi } from '@dev/fakeApi/createFakeApi';
 import { buildProfile } from '@test/builders';
@@ -66,6 +67,17 @@ describe('signing in', () => {
         expect(phone.select(selectSessionPhase)).toBe('ready');
     });
 
+    it('never replaces a profile that another phone created while this one was in onboarding', async () => {
+        await phone.signIn();
+        await phone.setOnline(false);
+        await createProfileOnAnotherPhone();
+
+        phone.dispatch(saveRecord('profiles', buildProfile({ firstName: 'Second' })));
+        await phone.setOnline(true);
+
+        expect(phone.select(selectProfile)?.firstName).toBe('Alex');
+    });
+
     it('withholds onboarding until a pull has succeeded, also after a restart', async () => {
         await createProfileOnAnotherPhone();
         api.overrideEndpoint('PUT /sync', () => 'timeout');
@@ -87,6 +99,14 @@ describe('launching', () => {
         await phone.setOnline(false);
 
         await phone.restartApp();
+
+        expect(phone.select(selectSessionPhase)).toBe('ready');
+    });
+
+    it('keeps an open account when a repeated restore cannot read storage', async () => {
+        jest.spyOn(phone.services.storage, 'getItem').mockRejectedValue(new Error('I/O error'));
+
+        await phone.dispatch(restoreSession());
 
         expect(phone.select(selectSessionPhase)).toBe('ready');
     });

@@ -28,12 +28,20 @@ function savePrograms(savedPrograms: SavedProgram[]): AppThunk {
     };
 }
 
-/** Keeps `program` on the phone from the moment that the player adds the school, even if the phone is offline. */
+export function saveFetchedPrograms(programs: ProgramDetail[]): AppThunk {
+    return (dispatch, getState) =>
+        dispatch(savePrograms(programs.map((program) => ({ program, fetchedOn: selectToday(getState()) }))));
+}
+
+/** Keeps `program` on the phone from the moment that the player adds the school, even offline. A saved copy is left as it is. */
 export function rememberProgram(program: ProgramSummary | ProgramDetail): AppThunk {
     return (dispatch, getState) => {
+        if (program.id in selectSavedProgramsById(getState())) {
+            return;
+        }
         if ('staff' in program) {
-            dispatch(savePrograms([{ program, fetchedOn: selectToday(getState()) }]));
-        } else if (!selectSavedProgramsById(getState())[program.id]) {
+            dispatch(saveFetchedPrograms([program]));
+        } else {
             dispatch(savePrograms([{ program: { ...program, staff: [], events: [] }, fetchedOn: null }]));
         }
     };
@@ -70,7 +78,7 @@ export function refreshSavedPrograms(): AppThunk<Promise<void>> {
             if (!response) {
                 return;
             }
-            dispatch(savePrograms(response.data.results.map((program) => ({ program, fetchedOn: today }))));
+            dispatch(saveFetchedPrograms(response.data.results));
         }
     };
 }

@@ -4,7 +4,7 @@ import { createCachedQuery, type CachedResponse } from '@/state/api/cachedQuery'
 import type { AppThunk, RootState } from '@/state/types';
 
 import { selectSavedProgramsById } from '../directorySlice';
-import { rememberProgram } from '../directoryThunks';
+import { saveFetchedPrograms } from '../directoryThunks';
 
 const programApi = baseApi.injectEndpoints({
     endpoints: (builder) => ({
@@ -14,7 +14,7 @@ const programApi = baseApi.injectEndpoints({
                 const result = await queryFulfilled.catch(() => null);
                 const isSaved = programId in selectSavedProgramsById(getState() as RootState);
                 if (result && !result.data.isCached && isSaved) {
-                    dispatch(rememberProgram(result.data.value));
+                    dispatch(saveFetchedPrograms([result.data.value]));
                 }
             },
         }),

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { addCalendarDays, toCalendarDate } from '@/domain/dates';
-import { buildProfile } from '@test/builders';
+import { buildPipelineEntry, buildProfile, UT_TYLER } from '@test/builders';
 
 import { signIn, test } from '../support/fixtures';
 import { getSchoolCard } from '../support/pipeline';
@@ -82,3 +82,13 @@ for (const [phase, dayCount] of Object.entries(DAYS_UNTIL_WINDOW_CLOSES)) {
         await captureScreen(page, `pipeline-portal-${phase}`);
     });
 }
+
+test('commitments from two phones', async ({ page }) => {
+    const pipelineEntries = [
+        buildPipelineEntry({ stage: 'committed' }),
+        buildPipelineEntry({ programId: UT_TYLER, stage: 'committed' }),
+    ];
+    await signIn(page, { route: '/pipeline', records: { pipelineEntries } });
+    await expect(getSchoolCard(page, 'UT Tyler')).toBeVisible();
+    await captureScreen(page, 'pipeline-commitment-conflict');
+});

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { ANGELO_STATE, ST_EDWARDS } from '@test/builders';
+import { ANGELO_STATE, buildContactLog, ST_EDWARDS } from '@test/builders';
 
 import { signIn, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
@@ -78,7 +78,7 @@ test('loading, failure and an unknown school', async ({ page }) => {
     const programUrl = `${API_URL}/programs/${ANGELO_STATE}`;
     await page.route(programUrl, (request) => request.abort());
     await signIn(page, { route });
-    await expect(page.getByText('This school didn’t load')).toBeVisible();
+    await expect(page.getByText('Can’t load this school')).toBeVisible();
     await captureScreen(page, 'program-error');
 
     await page.route(programUrl, () => {});
@@ -88,4 +88,11 @@ test('loading, failure and an unknown school', async ({ page }) => {
     await page.goto('/program/no-such-school');
     await expect(page.getByText('We can’t find this school')).toBeVisible();
     await captureScreen(page, 'program-unknown');
+});
+
+test('a pipeline school whose program cannot be loaded', async ({ page }) => {
+    await page.route(`${API_URL}/programs/**`, (request) => request.abort());
+    await signIn(page, { route, records: { contactLogs: [buildContactLog()] } });
+    await expect(page.getByText('Your own records are below.')).toBeVisible();
+    await captureScreen(page, 'program-records-only');
 });

@@ -27,6 +27,12 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
     return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
 }
 
+/** Sorts the earlier date first. */
+export function compareDates(first: CalendarDate, second: CalendarDate): number {
+    if (first === second) return 0;
+    return first < second ? -1 : 1;
+}
+
 export function getCalendarYear(date: CalendarDate): number {
     return Number(date.slice(0, 4));
 }

@@ -38,3 +38,10 @@ export function getPublishedCost(program: ProgramSummary, homeState: string): Pu
     const label = program.costInStateUsd === program.costOutOfStateUsd ? 'Yearly cost' : residencyLabel;
     return { amountUsd, label, year: program.costYear };
 }
+
+/** Returns the costs that can apply to a resident of `homeState`. For a blank one, that is each distinct cost. */
+export function listPublishedCosts(program: ProgramSummary, homeState = ''): PublishedCost[] {
+    const hasTwoCandidates = homeState === '' && program.costInStateUsd !== program.costOutOfStateUsd;
+    const states = hasTwoCandidates ? [program.state, homeState] : [homeState];
+    return states.flatMap((state) => getPublishedCost(program, state) ?? []);
+}

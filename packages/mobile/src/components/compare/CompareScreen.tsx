@@ -4,11 +4,9 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { ListGroup } from '@/components/common/ListGroup';
-import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { compareOffers, compareSchools, MIN_COMPARED_COUNT } from '@/domain/comparison/comparison';
-import { formatList } from '@/domain/text';
+import { buildOfferComparison, buildSchoolComparison, MIN_COMPARED_COUNT } from '@/domain/comparison/comparison';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useServices } from '@/hooks/useServices';
@@ -22,6 +20,7 @@ import { selectProfile } from '@/state/records/recordSelectors';
 import { ComparisonHeader } from './ComparisonHeader';
 import { buildComparisonHtml } from './comparisonHtml';
 import { ComparisonRowView } from './ComparisonRowView';
+import { MissingCostNotice } from './MissingCostNotice';
 
 interface CompareScreenProps {
     offerIds: string[];
@@ -43,8 +42,8 @@ export function CompareScreen({ offerIds, programIds }: CompareScreenProps) {
 
     const comparison =
         programIds.length > 0
-            ? compareSchools(programIds, { schools, listings }, context)
-            : compareOffers(offerIds, listings, context);
+            ? buildSchoolComparison(programIds, { schools, listings }, context)
+            : buildOfferComparison(offerIds, listings, context);
     const { columns, rows } = comparison;
     if (columns.length < MIN_COMPARED_COUNT) {
         return (
@@ -63,10 +62,9 @@ export function CompareScreen({ offerIds, programIds }: CompareScreenProps) {
         setIsSharing(true);
         await sharing
             .sharePdf({ fileName: `leadoff-comparison-${context.today}.pdf`, html: buildComparisonHtml(comparison, context) })
-            .catch(() => showSnackbar('The PDF could not be shared. Try again.'));
+            .catch(() => showSnackbar('Couldn’t share the PDF. Try again.'));
         setIsSharing(false);
     };
-    const namesWithoutCost = columns.filter(({ offer }) => offer && !offer.costOfAttendanceUsd).map(({ school }) => school.name);
 
     return (
         <Screen
@@ -80,11 +78,7 @@ export function CompareScreen({ offerIds, programIds }: CompareScreenProps) {
                 </ScreenHeader>
             }
         >
-            {namesWithoutCost.length > 0 && (
-                <Notice
-                    message={`Net cost needs the cost of attendance at ${formatList(namesWithoutCost)}. Tap the school above to add it.`}
-                />
-            )}
+            <MissingCostNotice columns={columns} />
             <ListGroup role="table" aria-label="Comparison">
                 {rows.map((row) => (
                     <ComparisonRowView key={row.label} row={row} columns={columns} />

@@ -2,6 +2,7 @@ import type { Comparison, ComparisonCell, ComparisonColumn, ComparisonContext, C
 import { formatLongDate } from '@/domain/dates';
 import { escapeHtml } from '@/domain/html';
 import { getMonogram } from '@/domain/monogram';
+import { formatFullName } from '@/domain/profile/format';
 import { joinFacts } from '@/domain/text';
 import { getMonogramColors } from '@/styles/monogramColors';
 import { PRINT_STYLESHEET } from '@/styles/printStylesheet';
@@ -24,7 +25,7 @@ function buildRow({ label, kind, cells }: ComparisonRow): string {
 
 /** Returns a document that prints on one US Letter page. */
 export function buildComparisonHtml({ columns, rows }: Comparison, { profile, today }: ComparisonContext): string {
-    const subtitle = joinFacts([profile && `${profile.firstName} ${profile.lastName}`, formatLongDate(today)]);
+    const subtitle = joinFacts([profile && formatFullName(profile), formatLongDate(today)]);
     return `<!DOCTYPE html>
 <html lang="en">
 <head><meta charset="utf-8"><title>Comparison</title><style>${PRINT_STYLESHEET}</style></head>

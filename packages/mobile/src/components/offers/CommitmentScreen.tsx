@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { StageDiamond } from '@/components/common/StageDiamond';
 import { ThemeScope } from '@/components/common/ThemeScope';
 import { PipelineMonogram } from '@/components/pipeline/PipelineMonogram';
+import { formatTeamName } from '@/domain/pipeline/schoolText';
 import { formatProgramFacts } from '@/domain/programs';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -58,7 +59,7 @@ export function CommitmentScreen({ programId }: CommitmentScreenProps) {
                             Committed.
                         </AppText>
                         <AppText variant="headline" align="center">
-                            {`${school.name} ${school.program?.nickname ?? ''}`.trim()}
+                            {formatTeamName(school)}
                         </AppText>
                         {school.program && (
                             <AppText variant="caption" color="muted" align="center">

@@ -12,8 +12,8 @@ interface EditOfferScreenProps {
 
 export function EditOfferScreen({ offerId }: EditOfferScreenProps) {
     const storedOffer = useAppSelector((state) => selectRecordById(state, 'offers', offerId));
-    // The editor keeps its input if another device deletes the offer.
+    // The editor works on the offer as it was opened, even if another device edits or deletes it.
     const [openedOffer] = useState(storedOffer);
-    const offer = storedOffer ?? openedOffer;
-    return offer ? <OfferEditorScreen offer={offer} /> : <MissingOfferScreen />;
+
+    return openedOffer ? <OfferEditorScreen offer={openedOffer} /> : <MissingOfferScreen />;
 }

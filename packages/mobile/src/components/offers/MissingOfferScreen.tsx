@@ -11,7 +11,7 @@ export function MissingOfferScreen() {
             <EmptyState
                 icon="file-remove-outline"
                 title="This offer is gone"
-                message="It was deleted here or on another device."
+                message="It was deleted here or on another phone."
                 action={{ label: 'See your offers', onPress: () => router.dismissTo('/offers') }}
             />
         </Screen>

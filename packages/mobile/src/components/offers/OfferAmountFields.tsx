@@ -2,19 +2,15 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/common/Card';
-import { Chip } from '@/components/common/Chip';
-import { ChipRow } from '@/components/common/ChipRow';
 import { FormTextField } from '@/components/common/FormTextField';
 import { inputPresets } from '@/components/common/inputPresets';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { formatUsd } from '@/domain/money';
-import { formatDollarInput, offerAmountsSchema, type AmountMode } from '@/domain/offers/offerForm';
-import { getPublishedCost, type ProgramSummary } from '@/domain/programs';
-import { useAppSelector } from '@/hooks/useAppStore';
-import { selectProfile } from '@/state/records/recordSelectors';
+import { offerAmountsSchema, type AmountMode } from '@/domain/offers/offerForm';
+import { type ProgramSummary } from '@/domain/programs';
 
 import { OfferFigures } from './OfferFigures';
 import type { OfferForm } from './offerFormType';
+import { PublishedCostChips } from './PublishedCostChips';
 
 const AMOUNT_MODE_OPTIONS: { value: AmountMode; label: string }[] = [
     { value: 'dollars', label: 'Dollars' },
@@ -30,10 +26,9 @@ interface OfferAmountFieldsProps {
     program: ProgramSummary | null;
 }
 
-export function OfferAmountFields({ form: { control, setValue, clearErrors }, program }: OfferAmountFieldsProps) {
-    const homeState = useAppSelector((state) => selectProfile(state)?.state ?? '');
+export function OfferAmountFields({ form, program }: OfferAmountFieldsProps) {
+    const { control, setValue, clearErrors } = form;
     const inputs = useWatch({ control, name: 'amounts' });
-    const publishedCost = program && getPublishedCost(program, homeState);
     const { amountPerYearUsd = null, costOfAttendanceUsd = null } = offerAmountsSchema.safeParse(inputs).data ?? {};
 
     // "50%" in the dollar input is a percent offer.
@@ -89,20 +84,7 @@ export function OfferAmountFields({ form: { control, setValue, clearErrors }, pr
                 helperText="One year of tuition, fees, housing and meals, before aid."
                 {...DOLLAR_INPUT_PROPS}
             />
-            {publishedCost && inputs.cost !== formatDollarInput(publishedCost.amountUsd) && (
-                <ChipRow>
-                    <Chip
-                        icon="auto-fix"
-                        label={`Use ${formatUsd(publishedCost.amountUsd)} (${publishedCost.year} ${publishedCost.label.toLowerCase()})`}
-                        onPress={() =>
-                            setValue('amounts.cost', formatDollarInput(publishedCost.amountUsd), {
-                                shouldDirty: true,
-                                shouldValidate: true,
-                            })
-                        }
-                    />
-                </ChipRow>
-            )}
+            {program && <PublishedCostChips form={form} program={program} />}
             {amountPerYearUsd !== null && (
                 <Card>
                     <OfferFigures offer={{ amountPerYearUsd, costOfAttendanceUsd }} />

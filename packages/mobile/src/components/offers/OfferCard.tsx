@@ -9,10 +9,9 @@ import { Touchable } from '@/components/common/Touchable';
 import { PipelineMonogram } from '@/components/pipeline/PipelineMonogram';
 import { formatUsd } from '@/domain/money';
 import { formatNetCost } from '@/domain/offers/amounts';
-import { describeDeadline } from '@/domain/offers/deadline';
+import { describeOfferStatus } from '@/domain/offers/deadline';
 import type { OfferListing } from '@/domain/offers/listings';
 import { SCHOLARSHIP_TYPE_LABELS } from '@/domain/offers/scholarshipTypes';
-import { OFFER_STATUS_LABELS } from '@/domain/offers/status';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectToday } from '@/state/device/deviceSelectors';
 import { radius, sizes, spacing } from '@/styles/tokens';
@@ -30,11 +29,10 @@ interface OfferCardProps {
 export function OfferCard({ listing, isSelected = false, onToggleSelection }: OfferCardProps) {
     const router = useRouter();
     const today = useAppSelector(selectToday);
-    const { offer, school, status } = listing;
+    const { offer, school } = listing;
     const typeLabel = SCHOLARSHIP_TYPE_LABELS[offer.scholarshipType];
     const description = `${school.name} offer, ${typeLabel}, ${formatUsd(offer.amountPerYearUsd)} per year`;
-    const statusText = status === 'open' ? describeDeadline(offer.deadline, today) : OFFER_STATUS_LABELS[status];
-    const cardLabel = `${description}, net cost ${formatNetCost(offer)}, ${statusText}`;
+    const cardLabel = `${description}, net cost ${formatNetCost(offer)}, ${describeOfferStatus(offer, today)}`;
     return (
         <View>
             <Card aria-label={cardLabel} isSelected={isSelected} onPress={() => router.push(`/offer/${offer.id}`)}>

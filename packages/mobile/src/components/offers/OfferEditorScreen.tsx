@@ -52,7 +52,7 @@ export function OfferEditorScreen({ offer, initialProgramId }: OfferEditorScreen
     });
     const { control, formState } = form;
     const [programId, scholarshipType, hasNil] = useWatch({ control, name: ['programId', 'scholarshipType', 'nil'] });
-    const { program, hasDetail } = useProgram(programId || null);
+    const { program } = useProgram(programId || null);
     const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
     const [isSaved, setIsSaved] = useState(false);
 
@@ -72,7 +72,7 @@ export function OfferEditorScreen({ offer, initialProgramId }: OfferEditorScreen
         if (!(await confirmFigures(terms))) {
             return;
         }
-        if (program && hasDetail) {
+        if (program) {
             dispatch(rememberProgram(program));
         }
         dispatch(offer ? editOffer(offer, terms) : addOffer(terms));

@@ -3,9 +3,11 @@ import { useController } from 'react-hook-form';
 
 import { PickerField } from '@/components/common/PickerField';
 import { SchoolPickerSheet } from '@/components/discover/SchoolPickerSheet';
-import type { ProgramSummary } from '@/domain/programs';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { formatDollarInput } from '@/domain/offers/offerForm';
+import { listPublishedCosts, type ProgramSummary } from '@/domain/programs';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { rememberProgram } from '@/state/directory/directoryThunks';
+import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
 
 import type { OfferForm } from './offerFormType';
 
@@ -17,9 +19,14 @@ interface OfferSchoolFieldProps {
 export function OfferSchoolField({ form, program }: OfferSchoolFieldProps) {
     const dispatch = useAppDispatch();
     const { field, fieldState } = useController({ control: form.control, name: 'programId' });
+    const schoolName = useAppSelector((state) => program?.shortName ?? selectPipelineSchool(state, field.value)?.name);
     const [isPickerVisible, setIsPickerVisible] = useState(field.value === '');
 
     const handleSelect = (selectedProgram: ProgramSummary) => {
+        const previousCosts = program && program.id !== selectedProgram.id ? listPublishedCosts(program) : [];
+        if (previousCosts.some(({ amountUsd }) => formatDollarInput(amountUsd) === form.getValues('amounts.cost'))) {
+            form.setValue('amounts.cost', '');
+        }
         dispatch(rememberProgram(selectedProgram));
         field.onChange(selectedProgram.id);
     };
@@ -29,7 +36,7 @@ export function OfferSchoolField({ form, program }: OfferSchoolFieldProps) {
             <PickerField
                 label="School"
                 placeholder="Choose a school"
-                valueText={program?.shortName}
+                valueText={schoolName}
                 error={fieldState.error?.message}
                 onPress={() => setIsPickerVisible(true)}
             />

@@ -84,7 +84,7 @@ export function OfferScreen({ offerId }: OfferScreenProps) {
                 </Card>
             ))}
             {!offer.isWritten && status !== 'declined' && (
-                <Notice message="A verbal offer does not bind the school. Ask for it in writing." />
+                <Notice message="A verbal offer doesn’t bind the school. Ask for it in writing." />
             )}
         </Screen>
     );

@@ -30,16 +30,19 @@ export function OffersScreen() {
     const router = useRouter();
     const listings = useAppSelector(selectOfferListings);
     const { isRefreshing, refresh } = useSyncRefresh();
-    const { selectedIds, toggleOffer, setSelectedIds } = useOfferSelection(listings);
+    const { selectedIds, toggleListing, setSelection } = useOfferSelection(listings);
     const [chosenStatus, setChosenStatus] = useState<OfferStatus>();
 
     const status =
         chosenStatus ?? OFFER_STATUSES.find((candidate) => listings.some((listing) => listing.status === candidate)) ?? 'open';
     const visibleListings = listings.filter((listing) => listing.status === status);
-    const visibleIds = visibleListings.map(({ offer }) => offer.id);
     const handleAdd = () => {
         setChosenStatus(undefined);
         router.push('/offer/new');
+    };
+    const handleCompare = () => {
+        setSelection([]);
+        router.push({ pathname: '/compare', params: { offerIds: selectedIds.join(',') } });
     };
     const addAction = { label: 'Add offer', icon: 'plus', onPress: handleAdd } as const;
 
@@ -60,22 +63,23 @@ export function OffersScreen() {
         );
     }
 
+    const canSelect = listings.length >= MIN_COMPARED_COUNT;
     const canCompare = selectedIds.length >= MIN_COMPARED_COUNT;
-    const canSelectAll = visibleIds.length >= MIN_COMPARED_COUNT && visibleIds.length <= MAX_COMPARED_COUNT;
+    const canSelectAll = visibleListings.length >= MIN_COMPARED_COUNT && visibleListings.length <= MAX_COMPARED_COUNT;
     const compareButton = (
         <FloatingButton
             position="center"
             icon="compare-horizontal"
             label={canCompare ? `Compare ${selectedIds.length} offers` : 'Select one more'}
             isDisabled={!canCompare}
-            onPress={() => router.push({ pathname: '/compare', params: { offerIds: selectedIds.join(',') } })}
+            onPress={handleCompare}
         />
     );
     const selectionLink =
         selectedIds.length > 0 ? (
-            <TextLink label="Clear" onPress={() => setSelectedIds([])} />
+            <TextLink label="Clear" onPress={() => setSelection([])} />
         ) : (
-            canSelectAll && <TextLink label="Select all" onPress={() => setSelectedIds(visibleIds)} />
+            canSelectAll && <TextLink label="Select all" onPress={() => setSelection(visibleListings)} />
         );
 
     return (
@@ -85,13 +89,13 @@ export function OffersScreen() {
                     <OfferStatusFilter listings={listings} value={status} onChange={setChosenStatus} />
                 </ScreenHeader>
             }
-            floatingButton={selectedIds.length > 0 ? compareButton : <FloatingButton {...addAction} />}
+            floatingButton={canSelect && selectedIds.length > 0 ? compareButton : <FloatingButton {...addAction} />}
             isRefreshing={isRefreshing}
             onRefresh={refresh}
         >
             <SyncBanner />
             {visibleListings.length === 0 && <EmptyState icon="file-sign" {...EMPTY_STATUS_TEXT[status]} />}
-            {visibleListings.length > 0 && listings.length >= MIN_COMPARED_COUNT && (
+            {visibleListings.length > 0 && canSelect && (
                 <SectionHeader title={`Select ${MIN_COMPARED_COUNT}–${MAX_COMPARED_COUNT} to compare`} action={selectionLink} />
             )}
             {visibleListings.map((listing) => (
@@ -99,7 +103,7 @@ export function OffersScreen() {
                     key={listing.offer.id}
                     listing={listing}
                     isSelected={selectedIds.includes(listing.offer.id)}
-                    onToggleSelection={() => toggleOffer(listing.offer.id)}
+                    onToggleSelection={canSelect ? () => toggleListing(listing) : undefined}
                 />
             ))}
         </Screen>

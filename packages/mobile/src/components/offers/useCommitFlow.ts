@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 import { formatUsd } from '@/domain/money';
 import { describeCommitment, planCommitment } from '@/domain/offers/commitment';
 import { SCHOLARSHIP_TYPE_LABELS } from '@/domain/offers/scholarshipTypes';
+import { isOpenOrAccepted } from '@/domain/offers/status';
 import type { Stage } from '@/domain/pipeline/stages';
 import { joinFacts } from '@/domain/text';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -11,8 +12,9 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useServices';
 import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
 import { selectOfferListings } from '@/state/offers/offerSelectors';
-import { applyCommitment, endCommitment } from '@/state/offers/offerThunks';
+import { applyCommitment } from '@/state/offers/offerThunks';
 import { selectPipelineSchool, selectPipelineSchools } from '@/state/pipeline/pipelineSelectors';
+import { changeStage } from '@/state/pipeline/pipelineThunks';
 import type { RootState } from '@/state/types';
 
 /** The dialogs that start and end a commitment. Each step reads the current state, because a sync can land between two dialogs. */
@@ -44,7 +46,7 @@ export function useCommitFlow() {
 
     async function startCommit(programId: string): Promise<void> {
         const offers = selectOfferListings(getState())
-            .filter(({ offer, status }) => offer.programId === programId && (status === 'open' || status === 'accepted'))
+            .filter(({ offer, status }) => offer.programId === programId && isOpenOrAccepted(status))
             .map(({ offer }) => offer);
         if (offers.length <= 1) {
             return confirmCommitment(programId, offers[0]?.id ?? null);
@@ -62,7 +64,7 @@ export function useCommitFlow() {
         }
     }
 
-    async function withdrawCommitment(programId: string, nextStage: Stage): Promise<void> {
+    async function withdrawCommitment(programId: string, nextStage: Exclude<Stage, 'committed'>): Promise<void> {
         const isConfirmed = await confirm({
             title: 'End your commitment?',
             message: 'Offers that you declined stay declined. You can reopen them in Offers.',
@@ -70,7 +72,7 @@ export function useCommitFlow() {
             isDestructive: true,
         });
         if (isConfirmed) {
-            showUndo('Commitment ended', dispatch(endCommitment(programId, nextStage)));
+            showUndo('Commitment ended', dispatch(changeStage(programId, nextStage)));
         }
     }
 

@@ -5,23 +5,25 @@ import type { OfferListing } from '@/domain/offers/listings';
 import { useServices } from '@/hooks/useServices';
 import { useSnackbar } from '@/hooks/useSnackbar';
 
-/** The offers chosen for Compare, in the order of `listings`. A deleted offer leaves the selection. */
+/** The offers chosen for Compare, in the order of `listings`. An offer that is deleted or changes status leaves the selection. */
 export function useOfferSelection(listings: OfferListing[]) {
     const { haptics } = useServices();
     const showSnackbar = useSnackbar();
-    const [chosenIds, setChosenIds] = useState<string[]>([]);
-    const selectedIds = listings.map(({ offer }) => offer.id).filter((id) => chosenIds.includes(id));
+    const [chosenListings, setSelection] = useState<OfferListing[]>([]);
+    const selection = listings.filter(({ offer, status }) =>
+        chosenListings.some((chosen) => chosen.offer.id === offer.id && chosen.status === status)
+    );
 
-    const toggleOffer = (offerId: string) => {
+    const toggleListing = (listing: OfferListing) => {
         haptics.playFeedback('selection');
-        if (selectedIds.includes(offerId)) {
-            setChosenIds(selectedIds.filter((id) => id !== offerId));
-        } else if (selectedIds.length < MAX_COMPARED_COUNT) {
-            setChosenIds([...selectedIds, offerId]);
+        if (selection.includes(listing)) {
+            setSelection(selection.filter((selected) => selected !== listing));
+        } else if (selection.length < MAX_COMPARED_COUNT) {
+            setSelection([...selection, listing]);
         } else {
             showSnackbar(`You can compare up to ${MAX_COMPARED_COUNT} offers at a time.`);
         }
     };
 
-    return { selectedIds, toggleOffer, setSelectedIds: setChosenIds };
+    return { selectedIds: selection.map(({ offer }) => offer.id), toggleListing, setSelection };
 }

@@ -3,7 +3,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import type { PipelineSchool } from '@/domain/pipeline/schools';
-import { formatPositions } from '@/domain/profile/format';
+import { formatTeamName } from '@/domain/pipeline/schoolText';
+import { formatFullName, formatPositions } from '@/domain/profile/format';
 import { formatProgramFacts } from '@/domain/programs';
 import type { Profile } from '@/domain/records';
 import { joinFacts } from '@/domain/text';
@@ -22,7 +23,8 @@ interface CommitmentCardProps {
     profile: Profile | null;
 }
 
-export function CommitmentCard({ school: { programId, name, program }, profile }: CommitmentCardProps) {
+export function CommitmentCard({ school, profile }: CommitmentCardProps) {
+    const { programId, name, program } = school;
     const { colors } = useAppTheme();
     const { fill, foreground } = getMonogramColors(programId, program?.primaryColor);
     const textStyle = { color: foreground };
@@ -45,7 +47,7 @@ export function CommitmentCard({ school: { programId, name, program }, profile }
                 Committed.
             </AppText>
             <AppText variant="title" style={textStyle}>
-                {`${name} ${program?.nickname ?? ''}`.trim()}
+                {formatTeamName(school)}
             </AppText>
             {program && (
                 <AppText variant="caption" style={textStyle}>
@@ -54,7 +56,7 @@ export function CommitmentCard({ school: { programId, name, program }, profile }
             )}
             {profile && (
                 <AppText variant="overline" style={[styles.player, textStyle]}>
-                    {joinFacts([`${profile.firstName} ${profile.lastName}`, formatPositions(profile.positions)])}
+                    {joinFacts([formatFullName(profile), formatPositions(profile.positions)])}
                 </AppText>
             )}
         </View>

@@ -16,6 +16,7 @@ import { selectPipelineSchools } from '@/state/pipeline/pipelineSelectors';
 import { selectProfile } from '@/state/records/recordSelectors';
 
 import { CommitmentCard } from './CommitmentCard';
+import { CommitmentConflictNotice } from './CommitmentConflictNotice';
 import { PipelineFigures } from './PipelineFigures';
 import { PortalCountdown } from './PortalCountdown';
 import { StageList } from './StageList';
@@ -28,7 +29,7 @@ export function PipelineScreen() {
     const schools = useAppSelector(selectPipelineSchools);
     const profile = useAppSelector(selectProfile);
     const isDirectoryRestored = useAppSelector(selectIsDirectoryRestored);
-    const committedSchool = schools.find((school) => school.stage === 'committed');
+    const committedSchools = schools.filter((school) => school.stage === 'committed');
     const hasSchools = schools.length > 0;
 
     const header = (
@@ -47,7 +48,7 @@ export function PipelineScreen() {
                 </>
             }
         >
-            {profile?.mode === 'portal' && !committedSchool ? (
+            {profile?.mode === 'portal' && committedSchools.length === 0 ? (
                 <PortalCountdown profile={profile} />
             ) : (
                 hasSchools && <PipelineFigures schools={schools} />
@@ -68,7 +69,11 @@ export function PipelineScreen() {
             {hasSchools && !isDirectoryRestored && <LoadingState label="Loading your schools" />}
             {hasSchools && isDirectoryRestored && (
                 <>
-                    {committedSchool && <CommitmentCard school={committedSchool} profile={profile} />}
+                    {committedSchools.length > 1 ? (
+                        <CommitmentConflictNotice committedSchools={committedSchools} />
+                    ) : (
+                        committedSchools[0] && <CommitmentCard school={committedSchools[0]} profile={profile} />
+                    )}
                     <UpNextSection />
                     <StageList scrollRef={scrollRef} />
                 </>

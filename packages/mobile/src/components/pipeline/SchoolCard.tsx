@@ -37,11 +37,13 @@ export const SchoolCard = memo(function SchoolCard({ programId, onOpenMenu }: Sc
     }
     const { name, program, hasCoachChange } = school;
     const offerDeadline = describeOfferDeadline(school, today);
+    const hasOnlyClosedOffers = school.stage === 'offered' && school.offerCount > 0 && school.openOfferCount === 0;
     const labelParts = [
         name,
         program?.division,
         describeLastContact(school, today),
         offerDeadline,
+        hasOnlyClosedOffers && 'No open offer',
         hasCoachChange && 'Coach change',
     ];
 
@@ -70,9 +72,10 @@ export const SchoolCard = memo(function SchoolCard({ programId, onOpenMenu }: Sc
                     </View>
                 }
             >
-                {(offerDeadline !== null || hasCoachChange) && (
+                {(offerDeadline !== null || hasOnlyClosedOffers || hasCoachChange) && (
                     <BadgeRow>
                         {offerDeadline !== null && <Badge tone="error" label={offerDeadline} />}
+                        {hasOnlyClosedOffers && <Badge label="No open offer" />}
                         {hasCoachChange && <Badge tone="warning" icon="flag" label="Coach change" />}
                     </BadgeRow>
                 )}

@@ -2,11 +2,12 @@ import { OptionSheet } from '@/components/common/OptionSheet';
 import { StageDiamond } from '@/components/common/StageDiamond';
 import { useCommitFlow } from '@/components/offers/useCommitFlow';
 import type { PipelineSchool } from '@/domain/pipeline/schools';
+import { describeStageChange } from '@/domain/pipeline/schoolText';
 import { getStageRestriction, STAGE_LABELS, STAGES, type Stage } from '@/domain/pipeline/stages';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { updateSchool } from '@/state/pipeline/pipelineThunks';
+import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
+import { changeStage } from '@/state/pipeline/pipelineThunks';
 
 interface StagePickerSheetProps {
     isVisible: boolean;
@@ -16,7 +17,7 @@ interface StagePickerSheetProps {
 
 export function StagePickerSheet({ school, ...sheetProps }: StagePickerSheetProps) {
     const dispatch = useAppDispatch();
-    const showSnackbar = useSnackbar();
+    const showUndo = useUndoSnackbar();
     const { haptics } = useServices();
     const { startCommit, withdrawCommitment } = useCommitFlow();
 
@@ -31,8 +32,6 @@ export function StagePickerSheet({ school, ...sheetProps }: StagePickerSheetProp
         };
     });
 
-    const saveStage = (stage: Stage) => dispatch(updateSchool(school.programId, { stage }));
-
     const handleSelect = (stage: Stage) => {
         if (stage === school.stage) {
             return;
@@ -42,13 +41,8 @@ export function StagePickerSheet({ school, ...sheetProps }: StagePickerSheetProp
         } else if (school.stage === 'committed') {
             void withdrawCommitment(school.programId, stage);
         } else {
-            saveStage(stage);
+            showUndo(describeStageChange(school, stage), dispatch(changeStage(school.programId, stage)));
             haptics.playFeedback('selection');
-            // Undo restores only the stage. Restoring the whole entry would drop notes typed since.
-            showSnackbar(`Moved ${school.name} to ${STAGE_LABELS[stage]}`, {
-                label: 'Undo',
-                onPress: () => saveStage(school.entry.stage),
-            });
         }
     };
 

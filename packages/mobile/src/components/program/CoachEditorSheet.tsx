@@ -10,7 +10,7 @@ import { customCoachSchema } from '@/domain/pipeline/formSchemas';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { useSheetForm } from '@/hooks/useSheetForm';
-import { saveRecord } from '@/state/records/recordThunks';
+import { saveEdits, saveRecord } from '@/state/records/recordThunks';
 
 interface CoachEditorSheetProps {
     isVisible: boolean;
@@ -27,15 +27,17 @@ export function CoachEditorSheet({ isVisible, programId, coach, onSaved, onDismi
     const { createUuid, haptics } = useServices();
     const editedId = coach?.source === 'custom' ? coach.id : null;
     const { name = '', title = '', email = '', phone = '', social = '' } = coach ?? {};
+    const defaultValues = { name, title, email, phone, social };
     const { control, formState, handleSubmit, setFocus } = useSheetForm({
         isVisible,
         resolver: zodResolver(customCoachSchema),
-        defaultValues: { name, title, email, phone, social },
+        defaultValues,
     });
 
     const handleSave = handleSubmit((values) => {
         const member = { ...values, id: editedId ?? createUuid(), programId };
-        dispatch(saveRecord('customStaffMembers', member));
+        const openedMember = { ...member, ...defaultValues };
+        dispatch(editedId ? saveEdits('customStaffMembers', openedMember, values) : saveRecord('customStaffMembers', member));
         haptics.playFeedback('success');
         onDismiss();
         onSaved?.(convertCustomStaffMember(member));

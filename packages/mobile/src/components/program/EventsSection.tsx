@@ -9,11 +9,9 @@ import { EventRow } from './EventRow';
 
 interface EventsSectionProps {
     events: readonly ProgramEvent[];
-    /** False if the events have not been downloaded. */
-    hasDetail: boolean;
 }
 
-export function EventsSection({ events, hasDetail }: EventsSectionProps) {
+export function EventsSection({ events }: EventsSectionProps) {
     const today = useAppSelector(selectToday);
     // The copy on the phone can be older than its first events.
     const upcomingEvents = events.filter((event) => event.endDate >= today);
@@ -25,14 +23,7 @@ export function EventsSection({ events, hasDetail }: EventsSectionProps) {
                 {upcomingEvents.map((event) => (
                     <EventRow key={event.id} event={event} today={today} />
                 ))}
-                {!hasDetail && (
-                    <ListRow
-                        icon="cloud-off-outline"
-                        title="Camps aren’t loaded yet"
-                        subtitle="They appear when you’re connected."
-                    />
-                )}
-                {hasDetail && upcomingEvents.length === 0 && (
+                {upcomingEvents.length === 0 && (
                     <ListRow
                         icon="calendar-blank-outline"
                         title="No upcoming camps listed"

@@ -14,7 +14,7 @@ import { useProgram } from '@/hooks/useProgram';
 import { useServices } from '@/hooks/useServices';
 import { useSheetForm } from '@/hooks/useSheetForm';
 import { useUndoSnackbar } from '@/hooks/useUndoSnackbar';
-import { editContact, logContact } from '@/state/contacts/contactThunks';
+import { editContact } from '@/state/contacts/contactThunks';
 import { selectToday } from '@/state/device/deviceSelectors';
 import { rememberProgram } from '@/state/directory/directoryThunks';
 import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
@@ -22,6 +22,7 @@ import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
 import { ContactCoachField } from './ContactCoachField';
 import { ContactDateField } from './ContactDateField';
 import { ContactTypeField } from './ContactTypeField';
+import { useLogContact } from './useLogContact';
 
 const DIRECTION_OPTIONS = [
     { value: 'outbound', label: 'I reached out' },
@@ -61,6 +62,7 @@ export function LogContactSheet({
 }: LogContactSheetProps) {
     const dispatch = useAppDispatch();
     const showUndo = useUndoSnackbar();
+    const logNewContact = useLogContact(programId);
     const { haptics } = useServices();
     const { program } = useProgram(programId);
     const coaches = useCoaches(programId);
@@ -77,12 +79,12 @@ export function LogContactSheet({
 
     const handleSave = handleSubmit(({ coach, ...values }) => {
         if (editedLog) {
-            showUndo('Contact updated', dispatch(editContact({ ...editedLog, ...values, ...coach })));
+            showUndo('Contact updated', dispatch(editContact(editedLog, { ...values, ...coach })));
         } else {
             if (program) {
                 dispatch(rememberProgram(program));
             }
-            showUndo('Contact logged', dispatch(logContact({ programId, ...values, ...coach })));
+            logNewContact({ ...values, ...coach });
         }
         haptics.playFeedback('success');
         onDismiss();

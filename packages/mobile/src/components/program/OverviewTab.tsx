@@ -1,3 +1,5 @@
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
 import { LoadingState } from '@/components/common/LoadingState';
 import type { PipelineSchool } from '@/domain/pipeline/schools';
 import type { ProgramDetail } from '@/domain/programs';
@@ -10,6 +12,20 @@ import { NotesSection } from './NotesSection';
 import { ProgramFigures } from './ProgramFigures';
 import { ScrollTarget } from './ScrollTarget';
 import { StaffSection } from './StaffSection';
+
+function DetailPlaceholder({ isFetching }: Pick<ProgramResult, 'isFetching'>) {
+    return isFetching ? (
+        <LoadingState label="Loading coaches and camps" rowCount={3} />
+    ) : (
+        <ListGroup>
+            <ListRow
+                icon="cloud-off-outline"
+                title="Coaches and camps aren’t loaded yet"
+                subtitle="They appear when you’re connected."
+            />
+        </ListGroup>
+    );
+}
 
 interface OverviewTabProps {
     program: ProgramDetail;
@@ -29,17 +45,16 @@ export function OverviewTab({
     return (
         <>
             <ProgramFigures program={program} />
-            {isFetching && !hasDetail ? (
-                <LoadingState label="Loading coaches and camps" rowCount={3} />
+            {/* Stays mounted during a request: it holds the coach editor, and a new mount would repeat a failed request. */}
+            <ScrollTarget isActive={initialSection === 'staff'}>
+                <StaffSection program={program} hasDetail={hasDetail} onLogContact={onLogContact} />
+            </ScrollTarget>
+            {hasDetail ? (
+                <ScrollTarget isActive={initialSection === 'events'}>
+                    <EventsSection events={program.events} />
+                </ScrollTarget>
             ) : (
-                <>
-                    <ScrollTarget isActive={initialSection === 'staff'}>
-                        <StaffSection programId={program.id} hasDetail={hasDetail} onLogContact={onLogContact} />
-                    </ScrollTarget>
-                    <ScrollTarget isActive={initialSection === 'events'}>
-                        <EventsSection events={program.events} hasDetail={hasDetail} />
-                    </ScrollTarget>
-                </>
+                <DetailPlaceholder isFetching={isFetching} />
             )}
             {school && <NotesSection school={school} />}
             <AboutSection program={program} />

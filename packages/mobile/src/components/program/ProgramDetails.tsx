@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { OfflineBanner } from '@/components/common/OfflineBanner';
@@ -8,11 +9,10 @@ import type { PipelineSchool } from '@/domain/pipeline/schools';
 import type { ProgramDetail } from '@/domain/programs';
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { ProgramResult } from '@/hooks/useProgram';
-import { useSheetState } from '@/hooks/useSheetState';
 import { selectIsOnline } from '@/state/device/deviceSelectors';
 
 import { ActivityTab } from './ActivityTab';
-import { LogContactSheet, type LogContactRequest } from './LogContactSheet';
+import type { LogContactRequest } from './LogContactSheet';
 import { OverviewTab } from './OverviewTab';
 import { ProgramHeader } from './ProgramHeader';
 import { ProgramLayout } from './ProgramLayout';
@@ -25,23 +25,37 @@ interface ProgramDetailsProps {
     request: Omit<ProgramResult, 'program'>;
     school: PipelineSchool | undefined;
     section: string | undefined;
+    onLogContact: (request: LogContactRequest) => void;
 }
 
 function formatTabLabel(label: string, count = 0): string {
     return count > 0 ? `${label} ${count}` : label;
 }
 
-export function ProgramDetails({ program, request, school, section }: ProgramDetailsProps) {
+export function ProgramDetails({ program, request, school, section, onLogContact }: ProgramDetailsProps) {
+    const router = useRouter();
     const isOnline = useAppSelector(selectIsOnline);
-    const logSheet = useSheetState<LogContactRequest>();
     const [chosenTab, setChosenTab] = useState<Tab | null>(null);
     const tab = chosenTab ?? (section === 'activity' || section === 'offers' ? section : 'overview');
+
+    const handleAddOffer = () => {
+        // The editor returns to the tab that shows the new offer.
+        setChosenTab('offers');
+        router.push({ pathname: '/offer/new', params: { programId: program.id } });
+    };
 
     return (
         <ProgramLayout
             title={program.shortName}
             menu={<ProgramMenu program={program} school={school} />}
-            header={<ProgramHeader program={program} school={school} onLogContact={() => logSheet.openSheet({})} />}
+            header={
+                <ProgramHeader
+                    program={program}
+                    school={school}
+                    onLogContact={() => onLogContact({})}
+                    onAddOffer={handleAddOffer}
+                />
+            }
         >
             {isOnline && request.isCached ? (
                 <OfflineBanner message="Showing the copy saved on this phone." onRetry={request.refetch} />
@@ -64,12 +78,11 @@ export function ProgramDetails({ program, request, school, section }: ProgramDet
                     request={request}
                     school={school}
                     initialSection={chosenTab ? undefined : section}
-                    onLogContact={logSheet.openSheet}
+                    onLogContact={onLogContact}
                 />
             )}
-            {tab === 'activity' && <ActivityTab programId={program.id} onLogContact={logSheet.openSheet} />}
+            {tab === 'activity' && <ActivityTab programId={program.id} onLogContact={onLogContact} />}
             {tab === 'offers' && <ProgramOffers programId={program.id} />}
-            <LogContactSheet programId={program.id} {...logSheet.target} {...logSheet.sheetProps} />
         </ProgramLayout>
     );
 }

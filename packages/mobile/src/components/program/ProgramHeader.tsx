@@ -15,11 +15,11 @@ interface ProgramHeaderProps {
     program: ProgramDetail;
     school: PipelineSchool | undefined;
     onLogContact: () => void;
+    onAddOffer: () => void;
 }
 
-export function ProgramHeader({ program, school, onLogContact }: ProgramHeaderProps) {
+export function ProgramHeader({ program, school, onLogContact, onAddOffer }: ProgramHeaderProps) {
     const router = useRouter();
-    const params = { programId: program.id };
 
     return (
         <View style={styles.header}>
@@ -43,9 +43,9 @@ export function ProgramHeader({ program, school, onLogContact }: ProgramHeaderPr
                     icon="email-edit-outline"
                     label="Write"
                     aria-label="Write to coach"
-                    onPress={() => router.push({ pathname: '/compose', params })}
+                    onPress={() => router.push({ pathname: '/compose', params: { programId: program.id } })}
                 />
-                <Tile icon="file-sign" label="Add offer" onPress={() => router.push({ pathname: '/offer/new', params })} />
+                <Tile icon="file-sign" label="Add offer" onPress={onAddOffer} />
                 <Tile icon="chart-box-outline" label="Stats" onPress={() => router.push(`/program/${program.id}/stats`)} />
             </Row>
         </View>

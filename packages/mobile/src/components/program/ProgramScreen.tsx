@@ -1,16 +1,18 @@
 import { useRouter } from 'expo-router';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { LoadErrorState } from '@/components/network/LoadErrorState';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useProgram, type ProgramResult } from '@/hooks/useProgram';
-import { selectIsOnline } from '@/state/device/deviceSelectors';
+import { useSheetState } from '@/hooks/useSheetState';
 import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
 
+import { LogContactSheet, type LogContactRequest } from './LogContactSheet';
 import { ProgramDetails } from './ProgramDetails';
+import { SchoolRecordsScreen } from './SchoolRecordsScreen';
 
 interface ProgramScreenProps {
     programId: string;
@@ -20,7 +22,6 @@ interface ProgramScreenProps {
 
 function MissingProgramState({ isFetching, isNotFound, refetch }: ProgramResult) {
     const router = useRouter();
-    const isOnline = useAppSelector(selectIsOnline);
 
     if (isFetching) {
         return <LoadingState label="Loading school" />;
@@ -34,40 +35,57 @@ function MissingProgramState({ isFetching, isNotFound, refetch }: ProgramResult)
             />
         );
     }
-    return isOnline ? (
-        <ErrorState
-            title="This school didn’t load"
-            message="Leadoff isn’t answering right now. Try again in a moment."
-            onRetry={refetch}
-        />
-    ) : (
-        <ErrorState
-            isOffline
-            title="You’re offline"
-            message="This school isn’t saved on your phone yet. Connect to see it."
+    return (
+        <LoadErrorState
+            title="Can’t load this school"
+            offlineMessage="This school isn’t saved on your phone yet. Connect to see it."
             onRetry={refetch}
         />
     );
 }
 
-export function ProgramScreen({ programId, section }: ProgramScreenProps) {
-    const result = useProgram(programId);
+interface ProgramContentProps extends ProgramScreenProps {
+    onLogContact: (request: LogContactRequest) => void;
+}
+
+function ProgramContent({ programId, section, onLogContact }: ProgramContentProps) {
+    const request = useProgram(programId);
     const school = useAppSelector((state) => selectPipelineSchool(state, programId));
 
-    if (!result.program) {
+    if (request.program) {
         return (
-            <Screen header={<ScreenHeader navigation="back" title={school?.name ?? 'School'} />}>
-                <MissingProgramState {...result} />
-            </Screen>
+            <ProgramDetails
+                program={request.program}
+                request={request}
+                school={school}
+                section={section}
+                onLogContact={onLogContact}
+            />
         );
     }
+    if (school && !request.isFetching) {
+        return <SchoolRecordsScreen school={school} onRetry={request.refetch} onLogContact={onLogContact} />;
+    }
     return (
-        <ProgramDetails
-            key={`${programId}/${section}`}
-            program={result.program}
-            request={result}
-            school={school}
-            section={section}
-        />
+        <Screen header={<ScreenHeader navigation="back" title="School" />}>
+            <MissingProgramState {...request} />
+        </Screen>
+    );
+}
+
+export function ProgramScreen({ programId, section }: ProgramScreenProps) {
+    // The sheet is outside the content, so that it keeps its input when the program arrives.
+    const logSheet = useSheetState<LogContactRequest>();
+
+    return (
+        <>
+            <ProgramContent
+                key={`${programId}/${section}`}
+                programId={programId}
+                section={section}
+                onLogContact={logSheet.openSheet}
+            />
+            <LogContactSheet programId={programId} {...logSheet.target} {...logSheet.sheetProps} />
+        </>
     );
 }

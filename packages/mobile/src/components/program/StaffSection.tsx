@@ -1,9 +1,9 @@
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { ListGroup } from '@/components/common/ListGroup';
-import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { TextLink } from '@/components/common/TextLink';
 import { isNewCoach, type Coach } from '@/domain/coaches';
+import type { ProgramDetail } from '@/domain/programs';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useCoaches } from '@/hooks/useCoaches';
 import { useSheetState } from '@/hooks/useSheetState';
@@ -14,18 +14,19 @@ import { deleteRecord } from '@/state/records/recordThunks';
 import { CoachChangeNotice } from './CoachChangeNotice';
 import { CoachEditorSheet } from './CoachEditorSheet';
 import { CoachRow } from './CoachRow';
+import { EmptyStaffList } from './EmptyStaffList';
 import type { LogContactRequest } from './LogContactSheet';
 import { useCoachContactActions } from './useCoachContactActions';
 import { useRecentAlerts } from './useRecentAlerts';
 
 interface StaffSectionProps {
-    programId: string;
+    program: ProgramDetail;
     /** False if the directory's staff has not been downloaded. */
     hasDetail: boolean;
     onLogContact: (request: LogContactRequest) => void;
 }
 
-export function StaffSection({ programId, hasDetail, onLogContact }: StaffSectionProps) {
+export function StaffSection({ program: { id: programId, athleticsUrl }, hasDetail, onLogContact }: StaffSectionProps) {
     const dispatch = useAppDispatch();
     const showUndo = useUndoSnackbar();
     const today = useAppSelector(selectToday);
@@ -51,33 +52,22 @@ export function StaffSection({ programId, hasDetail, onLogContact }: StaffSectio
                 action={<TextLink label="Add a coach" onPress={() => editor.openSheet(null)} />}
             />
             <CoachChangeNotice programId={programId} />
-            <ListGroup>
-                {coaches.map((coach) => (
-                    <CoachRow
-                        key={coach.id}
-                        coach={coach}
-                        isNew={isNewCoach(coach, today) || recentAlerts.some((alert) => alert.newStaffId === coach.id)}
-                        actions={listContactActions(coach)}
-                        onPress={() => menu.openSheet(coach)}
-                    />
-                ))}
-                {!hasDetail && (
-                    <ListRow
-                        icon="cloud-off-outline"
-                        title="Coaches aren’t loaded yet"
-                        subtitle="They appear when you’re connected."
-                    />
-                )}
-                {hasDetail && coaches.length === 0 && (
-                    <ListRow
-                        icon="account-plus-outline"
-                        title="No coaches listed yet"
-                        subtitle="Find one on the team’s site and add the details here."
-                        hasChevron
-                        onPress={() => editor.openSheet(null)}
-                    />
-                )}
-            </ListGroup>
+            {coaches.length > 0 && (
+                <ListGroup>
+                    {coaches.map((coach) => (
+                        <CoachRow
+                            key={coach.id}
+                            coach={coach}
+                            isNew={isNewCoach(coach, today) || recentAlerts.some((alert) => alert.newStaffId === coach.id)}
+                            actions={listContactActions(coach)}
+                            onPress={() => menu.openSheet(coach)}
+                        />
+                    ))}
+                </ListGroup>
+            )}
+            {hasDetail && coaches.length === 0 && (
+                <EmptyStaffList athleticsUrl={athleticsUrl} onAddCoach={() => editor.openSheet(null)} />
+            )}
             {menu.target && (
                 <ActionSheet
                     title={menu.target.name}

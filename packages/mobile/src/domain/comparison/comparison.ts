@@ -1,8 +1,8 @@
-import { findLeadingOffer, type OfferListing } from '../offers/listings';
-import type { PipelineSchool } from '../pipeline/schools';
 import { buildOfferRows } from './offerRows';
 import { buildSchoolRows } from './schoolRows';
 import type { Comparison, ComparisonContext } from './types';
+import { findLeadingOffer, type OfferListing } from '../offers/listings';
+import type { PipelineSchool } from '../pipeline/schools';
 
 export const MIN_COMPARED_COUNT = 2;
 export const MAX_COMPARED_COUNT = 4;
@@ -12,7 +12,7 @@ function pickItems<Item>(ids: readonly string[], items: readonly Item[], getId: 
     return [...new Set(ids)].flatMap((id) => items.filter((item) => getId(item) === id)).slice(0, MAX_COMPARED_COUNT);
 }
 
-export function compareOffers(
+export function buildOfferComparison(
     offerIds: readonly string[],
     listings: readonly OfferListing[],
     context: ComparisonContext
@@ -22,7 +22,7 @@ export function compareOffers(
     return { columns, rows: buildOfferRows(offers, context) };
 }
 
-export function compareSchools(
+export function buildSchoolComparison(
     programIds: readonly string[],
     sources: { schools: readonly PipelineSchool[]; listings: readonly OfferListing[] },
     context: ComparisonContext

@@ -5,11 +5,12 @@ import { isDeadlineUrgent } from '../offers/deadline';
 import { SCHOLARSHIP_TYPE_LABELS } from '../offers/scholarshipTypes';
 import { getOfferStatus, OFFER_STATUS_LABELS } from '../offers/status';
 import type { Offer, Profile } from '../records';
-import { formatCount } from '../text';
+import { formatCount, MISSING_VALUE } from '../text';
 import { buildCells, hasContent } from './cells';
 import type { ComparisonCell, ComparisonContext, ComparisonRow } from './types';
 
 const COLLEGE_YEAR_COUNT = 4;
+const NO_OFFER_CELL: ComparisonCell = { text: MISSING_VALUE, detail: 'No open offer', emphasis: 'muted' };
 
 function getRemainingYearCount(profile: Profile | null): number {
     return profile?.mode === 'portal' && profile.eligibilityYears ? profile.eligibilityYears : COLLEGE_YEAR_COUNT;
@@ -46,6 +47,7 @@ function buildBooleanCell(value: boolean): ComparisonCell {
 /** `offers` has null for a school without one. */
 export function buildOfferRows(offers: (Offer | null)[], { profile, today }: ComparisonContext): ComparisonRow[] {
     const netCosts = offers.map((offer) => offer && calculateNetCost(offer.amountPerYearUsd, offer.costOfAttendanceUsd));
+    const netCostCells = buildNetCostCells(netCosts).map((cell, index) => (offers[index] ? cell : NO_OFFER_CELL));
     const yearCount = getRemainingYearCount(profile);
     const isEveryOfferOpen = offers.every((offer) => !offer || getOfferStatus(offer, today) === 'open');
 
@@ -64,7 +66,7 @@ export function buildOfferRows(offers: (Offer | null)[], { profile, today }: Com
         { label: 'Offer notes', kind: 'prose', cells: buildCells(offers, (offer) => offer.notes) },
     ];
     return [
-        { label: 'Net cost per year', kind: 'figure', cells: buildNetCostCells(netCosts) },
+        { label: 'Net cost per year', kind: 'figure', cells: netCostCells },
         { label: 'Percent of cost covered', cells: buildCells(offers, buildCoverageCell) },
         { label: 'Amount per year', cells: buildCells(offers, (offer) => formatUsd(offer.amountPerYearUsd)) },
         { label: 'Scholarship type', cells: buildCells(offers, (offer) => SCHOLARSHIP_TYPE_LABELS[offer.scholarshipType]) },

@@ -1,7 +1,7 @@
 import { countDaysBetween, formatShortDate, type CalendarDate } from '../dates';
 import type { Offer } from '../records';
 import { formatCount } from '../text';
-import { getOfferStatus } from './status';
+import { getOfferStatus, OFFER_STATUS_LABELS } from './status';
 
 const URGENT_DAY_COUNT = 7;
 
@@ -19,4 +19,10 @@ export function describeDeadline(deadline: CalendarDate | null, today: CalendarD
     if (deadline === today) return 'Due today';
     const dayCount = countDaysBetween(today, deadline);
     return dayCount <= URGENT_DAY_COUNT ? `${formatCount(dayCount, 'day')} left` : `Due ${formatShortDate(deadline, today)}`;
+}
+
+/** Describes an open offer by its deadline, and any other by its status. */
+export function describeOfferStatus(offer: Offer, today: CalendarDate): string {
+    const status = getOfferStatus(offer, today);
+    return status === 'open' ? describeDeadline(offer.deadline, today) : OFFER_STATUS_LABELS[status];
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../dates';
+import { compareDates, type CalendarDate } from '../dates';
 import type { PipelineSchool } from '../pipeline/schools';
 import type { Offer } from '../records';
 import { getOfferStatus, type OfferStatus } from './status';
@@ -12,8 +12,8 @@ export interface OfferListing {
 
 const NO_DEADLINE = '9999-12-31';
 
-function compareOffers(first: Offer, second: Offer): number {
-    const deadlineOrder = (first.deadline ?? NO_DEADLINE).localeCompare(second.deadline ?? NO_DEADLINE);
+function compareOffersByDeadline(first: Offer, second: Offer): number {
+    const deadlineOrder = compareDates(first.deadline ?? NO_DEADLINE, second.deadline ?? NO_DEADLINE);
     return deadlineOrder || first.createdAt - second.createdAt || first.id.localeCompare(second.id);
 }
 
@@ -24,7 +24,7 @@ export function buildOfferListings(
     today: CalendarDate
 ): OfferListing[] {
     const schoolsById = new Map(schools.map((school) => [school.programId, school]));
-    return [...offers].sort(compareOffers).flatMap((offer) => {
+    return [...offers].sort(compareOffersByDeadline).flatMap((offer) => {
         const school = schoolsById.get(offer.programId);
         return school ? [{ offer, school, status: getOfferStatus(offer, today) }] : [];
     });

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { formatUsd } from '../money';
 import type { Offer } from '../records';
 import { formatInteger } from '../text';
-import { createDollarSchema, createNumberSchema, formatNumberInput, notesSchema, requireValue } from '../validation/fieldSchemas';
 import { calculateAmountFromPercent } from './amounts';
 import { isWalkOn, SCHOLARSHIP_TYPES } from './scholarshipTypes';
+import { createDollarSchema, createNumberSchema, formatNumberInput, notesSchema, requireValue } from '../validation/fieldSchemas';
 
 const MAX_AMOUNT_USD = 100_000;
 const MAX_COST_USD = 999_999_999;
@@ -71,7 +71,7 @@ export const offerFormSchema = z
             context.addIssue({
                 code: 'custom',
                 path: ['amounts', 'amount'],
-                message: 'Enter the amount, or 0 if you do not know it yet.',
+                message: 'Enter the amount, or 0 if you don’t know it yet.',
             });
         }
         return { ...terms, ...amounts, amountPerYearUsd: amounts.amountPerYearUsd ?? 0 };

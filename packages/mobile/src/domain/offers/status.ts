@@ -16,3 +16,7 @@ export const OFFER_STATUS_LABELS: Record<OfferStatus, string> = {
 export function getOfferStatus(offer: Pick<Offer, 'status' | 'deadline'>, today: CalendarDate): OfferStatus {
     return offer.status === 'open' && offer.deadline !== null && offer.deadline < today ? 'expired' : offer.status;
 }
+
+export function isOpenOrAccepted(status: OfferStatus): boolean {
+    return status === 'open' || status === 'accepted';
+}

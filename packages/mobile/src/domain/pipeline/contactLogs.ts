@@ -1,3 +1,4 @@
+import { compareDates } from '@/domain/dates';
 import type { ContactLog } from '@/domain/records';
 
 export type ContactType = ContactLog['type'];
@@ -22,10 +23,7 @@ const CONTACT_VERBS: Record<ContactType, string> = {
 
 /** Sorts newest first. Logs of one day keep the order in which they were entered. */
 export function compareLogsByRecency(first: ContactLog, second: ContactLog): number {
-    if (first.date !== second.date) {
-        return first.date > second.date ? -1 : 1;
-    }
-    return second.createdAt - first.createdAt || (first.id < second.id ? -1 : 1);
+    return compareDates(second.date, first.date) || second.createdAt - first.createdAt || (first.id < second.id ? -1 : 1);
 }
 
 export function findLatestLog(logs: readonly ContactLog[]): ContactLog | null {

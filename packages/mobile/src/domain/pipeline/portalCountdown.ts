@@ -1,4 +1,4 @@
-import { countDaysBetween, formatCalendarDate, type CalendarDate } from '@/domain/dates';
+import { compareDates, countDaysBetween, formatCalendarDate, type CalendarDate } from '@/domain/dates';
 import type { Profile } from '@/domain/records';
 
 type PortalDates = Pick<Profile, 'portalEntryDate' | 'portalWindowClose' | 'commitmentDeadline'>;
@@ -47,7 +47,7 @@ export function getPortalTimeline(dates: PortalDates, today: CalendarDate): Port
         { date: dates.commitmentDeadline, futureLabel: 'Commit by', pastLabel: 'Commit by' },
     ]
         .flatMap(({ date, futureLabel, pastLabel }) => (date ? { date, label: date < today ? pastLabel : futureLabel } : []))
-        .sort((first, second) => countDaysBetween(second.date, first.date));
+        .sort((first, second) => compareDates(first.date, second.date));
 
     const startDate = milestones[0]?.date ?? today;
     const totalDayCount = countDaysBetween(startDate, milestones.at(-1)?.date ?? today);

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/domain/dates';
+import { compareDates, type CalendarDate } from '@/domain/dates';
 import { getOfferStatus } from '@/domain/offers/status';
 import type { ProgramDetail } from '@/domain/programs';
 import type { ContactLog, Offer, PipelineEntry } from '@/domain/records';
@@ -50,7 +50,7 @@ function groupByProgram<Item extends { programId: string }>(items: readonly Item
 
 function findNextDueOffer(openOffers: readonly Offer[]): OfferWithDeadline | null {
     const datedOffers = openOffers.filter((offer): offer is OfferWithDeadline => offer.deadline !== null);
-    return datedOffers.sort((first, second) => first.deadline.localeCompare(second.deadline))[0] ?? null;
+    return datedOffers.sort((first, second) => compareDates(first.deadline, second.deadline))[0] ?? null;
 }
 
 /** A slug is the program's name followed by its state code: "angelo-state-university-tx" gives "Angelo State University". */
@@ -81,12 +81,14 @@ export function buildPipelineSchools({
         const programOffers = offersByProgram.get(programId) ?? [];
         const openOffers = programOffers.filter((offer) => getOfferStatus(offer, today) === 'open');
         const counts = { logCount: programLogs.length, offerCount: programOffers.length };
+        // A phone that has not pulled a commitment can overwrite its entry, even by a drag. The accepted offer outlasts that.
+        const chosenStage = programOffers.some((offer) => offer.status === 'accepted') ? 'committed' : entry.stage;
         return {
             programId,
             name: program?.shortName ?? formatSlugAsName(programId),
             program,
             entry,
-            stage: deriveStage(entry.stage, counts),
+            stage: deriveStage(chosenStage, counts),
             latestLog: findLatestLog(programLogs),
             ...counts,
             openOfferCount: openOffers.length,

@@ -1,4 +1,4 @@
-import type { PipelineEntry } from '@/domain/records';
+import type { ContactLog, PipelineEntry } from '@/domain/records';
 
 export type Stage = PipelineEntry['stage'];
 
@@ -45,10 +45,14 @@ function getMinimumStage({ logCount, offerCount }: ActivityCounts): Stage {
     return logCount > 0 ? 'contacted' : 'researching';
 }
 
+function isStageBefore(stage: Stage, otherStage: Stage): boolean {
+    return STAGES.indexOf(stage) < STAGES.indexOf(otherStage);
+}
+
 /** Applies the automatic moves to `chosenStage`. The result is never stored: a stale device would overwrite a newer choice. */
 export function deriveStage(chosenStage: Stage, counts: ActivityCounts): Stage {
     const minimumStage = getMinimumStage(counts);
-    return STAGES.indexOf(chosenStage) < STAGES.indexOf(minimumStage) ? minimumStage : chosenStage;
+    return isStageBefore(chosenStage, minimumStage) ? minimumStage : chosenStage;
 }
 
 /** Returns the reason why `stage` cannot be chosen, or null when it can. */
@@ -57,4 +61,13 @@ export function getStageRestriction(stage: Stage, counts: ActivityCounts): strin
         return null;
     }
     return counts.offerCount > 0 ? 'You already have an offer here' : 'You already logged a contact';
+}
+
+/** Returns the later stage that a reply or a campus visit points to, or null. Only the player makes that move. */
+export function suggestStage({ type, direction }: Pick<ContactLog, 'type' | 'direction'>, currentStage: Stage): Stage | null {
+    if (direction === 'outbound' && type !== 'visit') {
+        return null;
+    }
+    const suggestedStage = direction === 'inbound' ? 'inConversation' : 'visited';
+    return isStageBefore(currentStage, suggestedStage) ? suggestedStage : null;
 }

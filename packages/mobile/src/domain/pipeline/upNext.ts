@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '@/domain/dates';
+import { addCalendarDays, compareDates, type CalendarDate } from '@/domain/dates';
 import type { ProgramEvent } from '@/domain/programs';
 import type { ContactLog, Offer, Profile } from '@/domain/records';
 
@@ -56,9 +56,7 @@ export function buildUpNextItems(schools: readonly PipelineSchool[], profile: Pr
     const lastDeadline = addCalendarDays(today, OFFER_DEADLINE_LEAD_DAYS);
     const lastEventDate = addCalendarDays(today, EVENT_LEAD_DAYS);
     const collectItems = (findItem: (school: PipelineSchool) => UpNextItem | null) =>
-        activeSchools
-            .flatMap((school) => findItem(school) ?? [])
-            .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+        activeSchools.flatMap((school) => findItem(school) ?? []).sort((first, second) => compareDates(first.date, second.date));
 
     return [
         ...collectItems((school) => findOfferDeadline(school, lastDeadline)),

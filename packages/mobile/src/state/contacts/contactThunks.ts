@@ -1,7 +1,7 @@
 import type { ContactLog, RecordChange, RecordFields } from '@/domain/records';
 import { trackEvent } from '@/state/analytics/analyticsThunks';
 import { selectToday } from '@/state/device/deviceSelectors';
-import { ensurePipelineEntry, saveRecord } from '@/state/records/recordThunks';
+import { ensurePipelineEntry, saveEdits, saveRecord } from '@/state/records/recordThunks';
 import type { AppThunk } from '@/state/types';
 
 type NewContactLog = Pick<ContactLog, 'programId' | 'type'> & Partial<Omit<RecordFields<'contactLogs'>, 'createdAt'>>;
@@ -28,7 +28,10 @@ export function logContact(fields: NewContactLog): AppThunk<RecordChange[]> {
     };
 }
 
-/** Also restores `log` and its school if another device deleted them while the sheet was open. */
-export function editContact(log: ContactLog): AppThunk<RecordChange[]> {
-    return (dispatch) => [...dispatch(ensurePipelineEntry(log.programId)), ...dispatch(saveRecord('contactLogs', log))];
+/** Also restores `openedLog` and its school if another device deleted them while the sheet was open. */
+export function editContact(openedLog: ContactLog, formFields: Partial<ContactLog>): AppThunk<RecordChange[]> {
+    return (dispatch) => [
+        ...dispatch(ensurePipelineEntry(openedLog.programId)),
+        ...dispatch(saveEdits('contactLogs', openedLog, formFields)),
+    ];
 }

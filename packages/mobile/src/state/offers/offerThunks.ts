@@ -1,14 +1,12 @@
 import type { CommitmentPlan } from '@/domain/offers/commitment';
 import type { OfferTerms } from '@/domain/offers/offerForm';
 import type { OfferStatus } from '@/domain/offers/status';
-import type { Stage } from '@/domain/pipeline/stages';
 import type { Offer, RecordChange } from '@/domain/records';
 
 import { trackEvent } from '../analytics/analyticsThunks';
 import { selectPipelineSchool } from '../pipeline/pipelineSelectors';
 import { updateSchool } from '../pipeline/pipelineThunks';
-import { selectOffers, selectRecordById } from '../records/recordSelectors';
-import { ensurePipelineEntry, saveRecord, updateRecord } from '../records/recordThunks';
+import { ensurePipelineEntry, saveEdits, saveRecord, updateRecord } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 
 // A thunk that returns RecordChange[] returns the changes that undo it.
@@ -34,11 +32,11 @@ export function addOffer(terms: OfferTerms): AppThunk {
     };
 }
 
-/** Also restores `offer` if another device deleted it while the editor was open. */
-export function editOffer(offer: Offer, terms: OfferTerms): AppThunk {
-    return (dispatch, getState) => {
+/** Also restores `openedOffer` and its school if another device deleted them while the editor was open. */
+export function editOffer(openedOffer: Offer, terms: OfferTerms): AppThunk {
+    return (dispatch) => {
         dispatch(ensurePipelineEntry(terms.programId));
-        dispatch(saveRecord('offers', { ...(selectRecordById(getState(), 'offers', offer.id) ?? offer), ...terms }));
+        dispatch(saveEdits('offers', openedOffer, terms));
     };
 }
 
@@ -68,19 +66,5 @@ export function applyCommitment({
         ];
         dispatch(trackEvent('commitment_made'));
         return updates.flatMap((update) => dispatch(update));
-    };
-}
-
-/** Moves a committed school to `nextStage`. Its accepted offer reopens, or is declined with the school. */
-export function endCommitment(programId: string, nextStage: Stage): AppThunk<RecordChange[]> {
-    return (dispatch, getState) => {
-        const acceptedOffers = selectOffers(getState()).filter(
-            (offer) => offer.programId === programId && offer.status === 'accepted'
-        );
-        const nextStatus = nextStage === 'declined' ? 'declined' : 'open';
-        return [
-            ...acceptedOffers.flatMap((offer) => dispatch(setOfferStatus(offer, nextStatus))),
-            ...dispatch(updateSchool(programId, { stage: nextStage })),
-        ];
     };
 }

@@ -1,3 +1,4 @@
+import { isOpenOrAccepted } from '@/domain/offers/status';
 import { calculatePriorityUpdates } from '@/domain/pipeline/priorities';
 import type { Stage } from '@/domain/pipeline/stages';
 import type { ProgramSummary } from '@/domain/programs';
@@ -5,6 +6,7 @@ import { getPipelineEntryId } from '@/domain/recordIds';
 import type { PipelineEntry, RecordChange } from '@/domain/records';
 import { trackEvent } from '@/state/analytics/analyticsThunks';
 import { rememberProgram } from '@/state/directory/directoryThunks';
+import { selectOfferListings } from '@/state/offers/offerSelectors';
 import { selectPreferences } from '@/state/preferences/preferenceSelectors';
 import { updatePreferences } from '@/state/preferences/preferenceThunks';
 import { selectContactLogs, selectOffers } from '@/state/records/recordSelectors';
@@ -26,6 +28,20 @@ export function updateSchool(
     fields: Partial<Pick<PipelineEntry, 'stage' | 'notes' | 'followUpDate'>>
 ): AppThunk<RecordChange[]> {
     return updateRecord('pipelineEntries', getPipelineEntryId(programId), fields);
+}
+
+/** Keeps the school's offers consistent with `stage`: they are declined with the school, and otherwise an accepted one reopens. */
+export function changeStage(programId: string, stage: Exclude<Stage, 'committed'>): AppThunk<RecordChange[]> {
+    return (dispatch, getState) => {
+        const nextStatus = stage === 'declined' ? 'declined' : 'open';
+        const affectedListings = selectOfferListings(getState()).filter(
+            ({ offer, status }) => offer.programId === programId && isOpenOrAccepted(status) && status !== nextStatus
+        );
+        return [
+            ...affectedListings.flatMap(({ offer }) => dispatch(updateRecord('offers', offer.id, { status: nextStatus }))),
+            ...dispatch(updateSchool(programId, { stage })),
+        ];
+    };
 }
 
 /** Deletes the entry with its logs and offers. Drafts and custom coaches are kept. */

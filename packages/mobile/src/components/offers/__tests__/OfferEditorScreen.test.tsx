@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
 import { selectOffers } from '@/state/records/recordSelectors';
-import { deleteRecord } from '@/state/records/recordThunks';
-import { ANGELO_STATE, buildOffer, buildPipelineEntry, buildProfile, buildProgram } from '@test/builders';
+import { deleteRecord, updateRecord } from '@/state/records/recordThunks';
+import { ANGELO_STATE, buildOffer, buildPipelineEntry, buildProfile, buildProgram, UT_TYLER } from '@test/builders';
+import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
 
 const route = `/offer/new?programId=${ANGELO_STATE}`;
@@ -12,7 +13,7 @@ function fillField(label: string, text: string) {
     return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-const getSaveButton = () => screen.getByRole('button', { name: 'Save offer' });
+const getSaveButton = () => getButton('Save offer');
 
 it('saves a typed dollar amount', async () => {
     const { user, store } = await renderApp({ route });
@@ -62,9 +63,52 @@ it.each([
         beforeLaunch: ({ api }) => (api.database.programs = [buildProgram()]),
     });
 
-    await user.press(screen.getByRole('button', { name: /^Use \$/ }));
+    await user.press(getButton(/^Use \$/));
 
     expect(screen.getByLabelText('Cost of attendance')).toHaveDisplayValue(expected);
+});
+
+it('offers both published costs to a player without a home state', async () => {
+    await renderApp({ route });
+
+    expect(screen.getAllByRole('button', { name: /^Use \$/ })).toHaveLength(2);
+});
+
+describe('choosing another school', () => {
+    const records = { pipelineEntries: [buildPipelineEntry({ programId: UT_TYLER })] };
+
+    async function chooseOtherSchool(user: Awaited<ReturnType<typeof renderApp>>['user']) {
+        await user.press(getButton('School: Angelo State'));
+        await user.press(screen.getByText('UT Tyler'));
+    }
+
+    it('clears the published cost of the first school', async () => {
+        const { user } = await renderApp({ route, records });
+        await user.press(getButton(/out-of-state cost/));
+
+        await chooseOtherSchool(user);
+
+        expect(screen.getByLabelText('Cost of attendance')).toHaveDisplayValue('');
+    });
+
+    it('keeps a typed cost', async () => {
+        const { user } = await renderApp({ route, records });
+        await fillField('Cost of attendance', '28,000');
+
+        await chooseOtherSchool(user);
+
+        expect(screen.getByLabelText('Cost of attendance')).toHaveDisplayValue('28,000');
+    });
+});
+
+it('shows an offer that was added from School Detail', async () => {
+    const { user } = await renderApp({ route: `/program/${ANGELO_STATE}` });
+    await user.press(getButton('Add offer'));
+    await fillField('Amount per year', '5000');
+
+    await user.press(getSaveButton());
+
+    expect(getButton(/^Angelo State offer, Athletic, \$5,000/)).toBeOnTheScreen();
 });
 
 it('saves aid above the cost after a confirmation', async () => {
@@ -73,7 +117,7 @@ it('saves aid above the cost after a confirmation', async () => {
     await fillField('Amount per year', '30,000');
     await fillField('Cost of attendance', '28,000');
     await user.press(getSaveButton());
-    await user.press(screen.getByRole('button', { name: 'Save anyway' }));
+    await user.press(getButton('Save anyway'));
 
     expect(selectOffers(store.getState())).toMatchObject([{ amountPerYearUsd: 30_000, costOfAttendanceUsd: 28_000 }]);
 });
@@ -88,7 +132,7 @@ it('asks before typed input is discarded', async () => {
     const { user } = await renderApp({ route });
 
     await fillField('Amount per year', '5000');
-    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await user.press(getButton('Close'));
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -102,4 +146,15 @@ it('saves an edit to an offer that was deleted while the editor was open', async
     await user.press(getSaveButton());
 
     expect(selectOffers(store.getState())).toMatchObject([{ id: offer.id, notes: 'Includes books' }]);
+});
+
+it('keeps a field that another phone changed while the editor was open', async () => {
+    const offer = buildOffer();
+    const { user, store } = await renderApp({ route: `/offer/${offer.id}/edit`, records: { offers: [offer] } });
+    await fillField('Notes', 'Includes books');
+
+    await act(async () => store.dispatch(updateRecord('offers', offer.id, { amountPerYearUsd: 15_000 })));
+    await user.press(getSaveButton());
+
+    expect(selectOffers(store.getState())).toMatchObject([{ amountPerYearUsd: 15_000, notes: 'Includes books' }]);
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
 import { selectOffers } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildOffer } from '@test/builders';
+import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
 
 function renderOffer(offer = buildOffer()) {
@@ -12,8 +13,8 @@ function renderOffer(offer = buildOffer()) {
 it('restores a deleted offer on Undo', async () => {
     const { user, store } = await renderOffer(buildOffer({ notes: 'Includes books' }));
 
-    await user.press(screen.getByRole('button', { name: 'Delete offer' }));
-    await user.press(screen.getByRole('button', { name: 'Undo' }));
+    await user.press(getButton('Delete offer'));
+    await user.press(getButton('Undo'));
 
     expect(selectOffers(store.getState())).toMatchObject([{ notes: 'Includes books' }]);
 });
@@ -24,8 +25,8 @@ it.each([
 ])('after "%s" leaves the school %s', async (choice, expectedStage) => {
     const { user, store } = await renderOffer();
 
-    await user.press(screen.getByRole('button', { name: 'Decline' }));
-    await user.press(screen.getByRole('button', { name: choice }));
+    await user.press(getButton('Decline'));
+    await user.press(getButton(choice));
 
     expect(selectPipelineSchool(store.getState(), ANGELO_STATE)?.stage).toBe(expectedStage);
 });
@@ -33,7 +34,7 @@ it.each([
 it('reopens a declined offer', async () => {
     const { user, store } = await renderOffer(buildOffer({ status: 'declined' }));
 
-    await user.press(screen.getByRole('button', { name: 'Reopen offer' }));
+    await user.press(getButton('Reopen offer'));
 
     expect(selectOffers(store.getState())).toMatchObject([{ status: 'open' }]);
 });

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { updateRecord } from '@/state/records/recordThunks';
 import { buildOffer, UT_TYLER } from '@test/builders';
+import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
 
 it('shows the empty state to a new account', async () => {
@@ -40,10 +42,42 @@ it('opens Compare with the selected offers', async () => {
     const offers = [buildOffer({ createdAt: 1 }), buildOffer({ programId: UT_TYLER, createdAt: 2 })];
     const { user, getSearchParams } = await renderApp({ route: '/offers', records: { offers } });
 
-    await user.press(screen.getByRole('button', { name: 'Select all' }));
-    await user.press(screen.getByRole('button', { name: 'Compare 2 offers' }));
+    await user.press(getButton('Select all'));
+    await user.press(getButton('Compare 2 offers'));
 
     expect(getSearchParams()).toEqual({ offerIds: offers.map(({ id }) => id).join(',') });
+});
+
+it('returns from Compare without a selection', async () => {
+    const { user } = await renderApp({
+        route: '/offers',
+        records: { offers: [buildOffer(), buildOffer({ programId: UT_TYLER })] },
+    });
+    await user.press(getButton('Select all'));
+    await user.press(getButton('Compare 2 offers'));
+
+    await user.press(getButton('Back'));
+
+    expect(getButton('Add offer')).toBeOnTheScreen();
+});
+
+it('drops an offer from the selection when its status changes', async () => {
+    const offer = buildOffer();
+    const { user, store } = await renderApp({
+        route: '/offers',
+        records: { offers: [offer, buildOffer({ programId: UT_TYLER })] },
+    });
+    await user.press(getButton('Select all'));
+
+    await act(async () => store.dispatch(updateRecord('offers', offer.id, { status: 'declined' })));
+
+    expect(getButton('Select one more')).toBeOnTheScreen();
+});
+
+it('offers no selection for a single offer', async () => {
+    await renderApp({ route: '/offers', records: { offers: [buildOffer()] } });
+
+    expect(screen.queryByRole('checkbox')).toBeNull();
 });
 
 it('refuses a fifth offer for Compare', async () => {

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Offer, PipelineEntry } from '@/domain/records';
 import { selectOfferListing } from '@/state/offers/offerSelectors';
 import { selectPipelineSchools } from '@/state/pipeline/pipelineSelectors';
+import { requestSync } from '@/state/sync/syncThunks';
 import { ANGELO_STATE, buildOffer, buildPipelineEntry, UT_TYLER } from '@test/builders';
-import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/queries';
+import { advanceTime, renderApp } from '@test/renderApp';
 
 const chosenOffer = buildOffer({ amountPerYearUsd: 11_200 });
 const otherOffer = buildOffer({ programId: UT_TYLER, amountPerYearUsd: 12_000 });
@@ -14,14 +16,14 @@ async function openConfirmation(otherOffers: Offer[] = [otherOffer], pipelineEnt
         route: `/offer/${chosenOffer.id}`,
         records: { offers: [chosenOffer, ...otherOffers], pipelineEntries },
     });
-    await app.user.press(screen.getByRole('button', { name: 'Accept and commit' }));
+    await app.user.press(getButton('Accept and commit'));
     const getStatuses = () => [chosenOffer, ...otherOffers].map(({ id }) => selectOfferListing(app.store.getState(), id)?.status);
     return { ...app, getStatuses };
 }
 
 async function commitToOffer(otherOffers?: Offer[], pipelineEntries?: PipelineEntry[]) {
     const app = await openConfirmation(otherOffers, pipelineEntries);
-    await app.user.press(screen.getByRole('button', { name: 'Commit' }));
+    await app.user.press(getButton('Commit'));
     return app;
 }
 
@@ -31,10 +33,16 @@ it('names the offers that will be declined', async () => {
     expect(screen.getByText(/Your offer from UT Tyler \(\$12,000\) will be marked declined/)).toBeOnTheScreen();
 });
 
+it('names no amount for an offer without money', async () => {
+    await openConfirmation([{ ...otherOffer, amountPerYearUsd: 0 }]);
+
+    expect(screen.getByText(/Your offer from UT Tyler will be marked declined/)).toBeOnTheScreen();
+});
+
 it('changes nothing when the player cancels', async () => {
     const { user, getStatuses } = await openConfirmation();
 
-    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+    await user.press(getButton('Cancel'));
 
     expect(getStatuses()).toEqual(['open', 'open']);
 });
@@ -60,7 +68,7 @@ it('celebrates the commitment', async () => {
 it('reopens every offer on Undo', async () => {
     const { user, getStatuses } = await commitToOffer();
 
-    await user.press(screen.getByRole('button', { name: 'Undo' }));
+    await user.press(getButton('Undo'));
 
     expect(getStatuses()).toEqual(['open', 'open']);
 });
@@ -80,9 +88,9 @@ it('keeps one commitment at a time', async () => {
 it('reopens only the accepted offer when the commitment ends', async () => {
     const { user, getStatuses } = await commitToOffer();
 
-    await user.press(screen.getByRole('button', { name: 'Done' }));
-    await user.press(screen.getByRole('button', { name: 'End commitment' }));
-    await user.press(screen.getByRole('button', { name: 'End commitment' }));
+    await user.press(getButton('Done'));
+    await user.press(getButton('End commitment'));
+    await user.press(getButton('End commitment'));
 
     expect(getStatuses()).toEqual(['open', 'declined']);
 });
@@ -91,10 +99,48 @@ it('asks which offer to accept when the school has several', async () => {
     const secondOffer = buildOffer({ scholarshipType: 'academic', amountPerYearUsd: 9000 });
     const { user, store } = await renderApp({ route: `/program/${ANGELO_STATE}`, records: { offers: [chosenOffer, secondOffer] } });
 
-    await user.press(screen.getByRole('button', { name: /Offered/ }));
+    await user.press(getButton(/Offered/));
     await user.press(screen.getByRole('radio', { name: /^Committed/ }));
-    await user.press(screen.getByRole('button', { name: 'Academic · $9,000' }));
-    await user.press(screen.getByRole('button', { name: 'Commit' }));
+    await user.press(getButton('Academic · $9,000'));
+    await user.press(getButton('Commit'));
 
     expect(selectOfferListing(store.getState(), secondOffer.id)?.status).toBe('accepted');
+});
+
+it('closes the confirmation when the session expires', async () => {
+    const { api, store } = await openConfirmation();
+
+    api.database.sessions.clear();
+    await act(() => store.dispatch(requestSync()));
+    await advanceTime();
+
+    expect(screen.queryByText('Commit to Angelo State?')).toBeNull();
+});
+
+describe('after two phones committed to different schools', () => {
+    const records = {
+        pipelineEntries: [
+            buildPipelineEntry({ stage: 'committed', priority: 1 }),
+            buildPipelineEntry({ programId: UT_TYLER, stage: 'committed', priority: 2 }),
+        ],
+    };
+
+    it('names both schools on Pipeline', async () => {
+        await renderApp({ route: '/pipeline', records });
+
+        expect(screen.getByText(/You committed to Angelo State and UT Tyler on different phones/)).toBeOnTheScreen();
+    });
+
+    it('keeps the commitment that the player chooses', async () => {
+        const { user, store } = await renderApp({ route: '/pipeline', records });
+
+        await user.press(getButton('Choose one'));
+        await user.press(getButton('UT Tyler'));
+        await user.press(getButton('Commit'));
+
+        expect(selectPipelineSchools(store.getState())).toMatchObject([
+            { programId: UT_TYLER, stage: 'committed' },
+            { programId: ANGELO_STATE, stage: 'declined' },
+        ]);
+    });
 });

@@ -64,6 +64,12 @@ describe('Pipeline', () => {
         expect(getButton(/^Angelo State, D2/)).toHaveTextContent(/Last contact Jan 7.*Offer ends in 3 days.*Coach change/u);
     });
 
+    it('marks a school that stays in Offered after its offer was declined', async () => {
+        await renderApp({ route, records: { pipelineEntries, offers: [buildOffer({ status: 'declined' })] } });
+
+        expect(getButton(/^Angelo State, D2/)).toHaveTextContent(/No open offer/);
+    });
+
     it('opens School Detail from a card', async () => {
         const { user, getPathname } = await renderApp({ route, records: { pipelineEntries } });
 

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { logContact } from '@/state/contacts/contactThunks';
 import { buildContactLog, buildPipelineEntry, buildProgram } from '@test/builders';
+import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
 
 import { PipelineMonogram } from '../PipelineMonogram';
@@ -53,7 +54,7 @@ describe('card rendering', () => {
     it('mounts the next page on request', async () => {
         const { user } = await renderPipeline(15);
 
-        await user.press(screen.getByRole('button', { name: 'Show 3 more' }));
+        await user.press(getButton('Show 3 more'));
 
         expect(listRenderedProgramIds()).toHaveLength(15);
     });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { ContactLog, Draft } from '@/domain/records';
 import { selectContactLogs } from '@/state/records/recordSelectors';
-import { deleteRecord } from '@/state/records/recordThunks';
+import { deleteRecord, updateRecord } from '@/state/records/recordThunks';
 import { ANGELO_STATE, buildContactLog, buildDraft, buildPipelineEntry, buildStaffMember } from '@test/builders';
 import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
@@ -56,6 +56,19 @@ describe('Activity', () => {
         await user.press(getButton('Save contact'));
 
         expect(selectContactLogs(store.getState())).toMatchObject([{ id: log.id, notes: 'Sent video' }]);
+    });
+
+    it('keeps a field that another phone changed while the sheet was open', async () => {
+        const log = buildContactLog();
+        const { user, store } = await renderActivity([log]);
+        await user.press(getButton(/^Options for/));
+        await user.press(getButton('Edit contact'));
+        await user.press(screen.getByRole('radio', { name: 'Visit' }));
+
+        await act(async () => store.dispatch(updateRecord('contactLogs', log.id, { notes: 'Toured the field' })));
+        await user.press(getButton('Save contact'));
+
+        expect(selectContactLogs(store.getState())).toMatchObject([{ type: 'visit', notes: 'Toured the field' }]);
     });
 
     it('returns the school to researching when its only log is deleted', async () => {

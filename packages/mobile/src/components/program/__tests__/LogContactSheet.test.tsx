@@ -121,6 +121,16 @@ describe('Log contact', () => {
         expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
     });
 
+    it('offers to move the school to Visited after a visit', async () => {
+        const { user, saveContact } = await openSheet();
+        await user.press(getRadio('Visit'));
+        await saveContact();
+
+        await user.press(getButton('Move'));
+
+        expect(getButton('Stage: Visited')).toBeOnTheScreen();
+    });
+
     it('deletes the new log on Undo', async () => {
         const { user, saveContact, getLogs } = await openSheet();
         await saveContact();

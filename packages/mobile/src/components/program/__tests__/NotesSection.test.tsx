@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectPipelineEntries } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildContactLog, buildPipelineEntry, buildProfile } from '@test/builders';
+import { getButton } from '@test/queries';
 import { advanceTime, launchApp, renderApp } from '@test/renderApp';
 
 const route = `/program/${ANGELO_STATE}`;
@@ -59,9 +60,9 @@ describe('follow-up date', () => {
     it('is saved when picked', async () => {
         const { user, store } = await renderApp({ route, records: { pipelineEntries } });
 
-        await user.press(screen.getByRole('button', { name: /^Follow-up date/ }));
+        await user.press(getButton(/^Follow-up date/));
         fireEvent.changeText(screen.getByLabelText('Calendar'), '2027-02-01');
-        await user.press(screen.getByRole('button', { name: 'Done' }));
+        await user.press(getButton('Done'));
 
         expect(selectPipelineEntries(store.getState())).toMatchObject([{ followUpDate: '2027-02-01' }]);
     });

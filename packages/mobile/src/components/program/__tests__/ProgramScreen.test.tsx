@@ -86,6 +86,25 @@ describe('stage picker', () => {
         expect(screen.getByRole('radio', { name: 'Visited', disabled: true })).toHaveTextContent(/You already have an offer here/);
     });
 
+    it('declines the open offers of a declined school', async () => {
+        const { user, store } = await renderApp({ route, records: recordsWithOffer });
+
+        await user.press(getButton('Stage: Offered'));
+        await user.press(screen.getByRole('radio', { name: 'Declined' }));
+
+        expect(selectOffers(store.getState())).toMatchObject([{ status: 'declined' }]);
+    });
+
+    it('reopens those offers on Undo', async () => {
+        const { user, store } = await renderApp({ route, records: recordsWithOffer });
+        await user.press(getButton('Stage: Offered'));
+        await user.press(screen.getByRole('radio', { name: 'Declined' }));
+
+        await user.press(getButton('Undo'));
+
+        expect(selectOffers(store.getState())).toMatchObject([{ status: 'open' }]);
+    });
+
     it('asks before committing', async () => {
         const { user } = await renderApp({ route, records: recordsWithOffer });
 

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { selectUnreadAlerts } from '@/state/alerts/alertSelectors';
 import { selectContactLogs, selectCustomStaffMembers } from '@/state/records/recordSelectors';
+import { updateRecord } from '@/state/records/recordThunks';
 import { buildAlert } from '@test/alerts';
 import {
     ANGELO_STATE,
@@ -122,6 +123,15 @@ describe("the player's own coaches", () => {
         expect(screen.getByText(expectedError)).toBeOnTheScreen();
     });
 
+    it('links a school without directory staff to its athletics site', async () => {
+        const program = buildProgram({ athleticsUrl: 'https://example.edu/athletics' });
+        const { user, services } = await renderApp({ route, beforeLaunch: ({ api }) => (api.database.programs = [program]) });
+
+        await user.press(screen.getByText('Open the team’s site'));
+
+        expect(services.links.openWebPage).toHaveBeenCalledWith(program.athleticsUrl);
+    });
+
     it('edits a coach', async () => {
         const { user, store } = await renderApp({ route, records });
 
@@ -133,6 +143,18 @@ describe("the player's own coaches", () => {
         expect(selectCustomStaffMembers(store.getState())).toMatchObject([
             { id: customCoach.id, name: 'Jordan Custom', title: 'Hitting Coach' },
         ]);
+    });
+
+    it('keeps a field that another phone changed while the sheet was open', async () => {
+        const { user, store } = await renderApp({ route, records });
+        await user.press(screen.getByText('Jordan Custom'));
+        await user.press(getButton('Edit coach'));
+        await user.paste(screen.getByLabelText('Title'), 'Hitting Coach');
+
+        await act(async () => store.dispatch(updateRecord('customStaffMembers', customCoach.id, { phone: '512-555-0100' })));
+        await user.press(getButton('Save coach'));
+
+        expect(selectCustomStaffMembers(store.getState())).toMatchObject([{ title: 'Hitting Coach', phone: '512-555-0100' }]);
     });
 
     it('deletes a coach', async () => {

@@ -19,7 +19,7 @@ it.each([
 it.each([
     [{ amount: '150,000' }, 'amount', 'The maximum is 100,000.'],
     [{ amount: '-1' }, 'amount', 'The minimum is 0.'],
-    [{ amount: '' }, 'amount', 'Enter the amount, or 0 if you do not know it yet.'],
+    [{ amount: '' }, 'amount', 'Enter the amount, or 0 if you don’t know it yet.'],
     [{ amountMode: 'percentOfCost', percent: '101', cost: '1' }, 'percent', 'The maximum is 100.'],
     [
         { amountMode: 'percentOfCost', percent: '100', cost: '104,000' },

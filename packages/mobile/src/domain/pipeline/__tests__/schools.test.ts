@@ -8,6 +8,12 @@ describe('buildPipelineSchools', () => {
         expect(school).toMatchObject({ stage: 'contacted', logCount: 2, latestLog: { date: '2027-01-07' } });
     });
 
+    it('stays committed through its accepted offer when a stale phone has overwritten the entry', () => {
+        const [school] = buildSchools({ offers: [buildOffer({ status: 'accepted' })] });
+
+        expect(school?.stage).toBe('committed');
+    });
+
     it('ignores the records of other programs', () => {
         const [school] = buildSchools({
             logs: [buildContactLog({ programId: 'other' })],

@@ -1,4 +1,4 @@
-import { deriveStage, getStageRestriction } from '../stages';
+import { deriveStage, getStageRestriction, suggestStage } from '../stages';
 
 describe('deriveStage', () => {
     it.each([
@@ -25,5 +25,17 @@ describe('getStageRestriction', () => {
 
     it.each(['offered', 'committed', 'declined'] as const)('allows %s for a school with an offer', (stage) => {
         expect(getStageRestriction(stage, { logCount: 1, offerCount: 1 })).toBeNull();
+    });
+});
+
+describe('suggestStage', () => {
+    it.each([
+        ['outbound', 'visit', 'contacted', 'visited'],
+        ['inbound', 'text', 'researching', 'inConversation'],
+        ['outbound', 'email', 'researching', null],
+        ['inbound', 'text', 'visited', null],
+        ['outbound', 'visit', 'declined', null],
+    ] as const)('for an %s %s at a school in %s returns %s', (direction, type, currentStage, expectedStage) => {
+        expect(suggestStage({ type, direction }, currentStage)).toBe(expectedStage);
     });
 });

@@ -17,6 +17,7 @@ import { useAppTheme } from '@/styles/theme';
 import { centeredContent, spacing } from '@/styles/tokens';
 
 import { Confetti } from './Confetti';
+import { ThankCoachesButton } from './ThankCoachesButton';
 
 const DIAMOND_HEIGHT_FRACTION = 0.22;
 const SNACKBAR_CLEARANCE = 132;
@@ -70,6 +71,7 @@ export function CommitmentScreen({ programId }: CommitmentScreenProps) {
                             Call your new coach, then thank the others who recruited you.
                         </AppText>
                         <Button label="Done" variant="accent" onPress={goBack} style={styles.button} />
+                        <ThankCoachesButton />
                     </ScrollView>
                 )}
             </View>

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -10,6 +11,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PipelineMonogram } from '@/components/pipeline/PipelineMonogram';
 import { RejectionNotice } from '@/components/sync/RejectionNotice';
+import type { OfferListing } from '@/domain/offers/listings';
 import { formatProgramFacts } from '@/domain/programs';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -32,7 +34,9 @@ export function OfferScreen({ offerId }: OfferScreenProps) {
     const router = useRouter();
     const goBack = useGoBack();
     const showUndo = useUndoSnackbar();
-    const listing = useAppSelector((state) => selectOfferListing(state, offerId));
+    // Keeps the content on screen during the back animation that follows a deletion.
+    const [deletedListing, setDeletedListing] = useState<OfferListing>();
+    const listing = useAppSelector((state) => selectOfferListing(state, offerId)) ?? deletedListing;
     if (!listing) {
         return <MissingOfferScreen />;
     }
@@ -42,6 +46,7 @@ export function OfferScreen({ offerId }: OfferScreenProps) {
         ([, text]) => text !== ''
     );
     const handleDelete = () => {
+        setDeletedListing(listing);
         goBack();
         showUndo('Offer deleted', dispatch(deleteRecord('offers', offerId)));
     };

@@ -18,8 +18,7 @@ export function buildOfferComparison(
     context: ComparisonContext
 ): Comparison {
     const columns = pickItems(offerIds, listings, ({ offer }) => offer.id);
-    const offers = columns.map(({ offer }) => offer);
-    return { columns, rows: buildOfferRows(offers, context) };
+    return { columns, rows: buildOfferRows(columns, context) };
 }
 
 export function buildSchoolComparison(
@@ -29,7 +28,6 @@ export function buildSchoolComparison(
 ): Comparison {
     const schools = pickItems(programIds, sources.schools, ({ programId }) => programId);
     const columns = schools.map((school) => ({ school, offer: findLeadingOffer(sources.listings, school.programId) }));
-    const offers = columns.map(({ offer }) => offer);
-    const offerRows = offers.some(Boolean) ? buildOfferRows(offers, context) : [];
+    const offerRows = columns.some(({ offer }) => offer) ? buildOfferRows(columns, context) : [];
     return { columns, rows: [...offerRows, ...buildSchoolRows(schools, context)] };
 }

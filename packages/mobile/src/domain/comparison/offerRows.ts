@@ -4,16 +4,27 @@ import { calculateNetCost, calculatePercentCovered, formatPercentCovered } from 
 import { isDeadlineUrgent } from '../offers/deadline';
 import { SCHOLARSHIP_TYPE_LABELS } from '../offers/scholarshipTypes';
 import { getOfferStatus, OFFER_STATUS_LABELS } from '../offers/status';
+import type { PipelineSchool } from '../pipeline/schools';
 import type { Offer, Profile } from '../records';
 import { formatCount, MISSING_VALUE } from '../text';
 import { buildCells, hasContent } from './cells';
 import type { ComparisonCell, ComparisonContext, ComparisonRow } from './types';
 
+interface OfferColumn {
+    school: Pick<PipelineSchool, 'program'>;
+    offer: Offer | null;
+}
+
 const COLLEGE_YEAR_COUNT = 4;
+const JUNIOR_COLLEGE_YEAR_COUNT = 2;
 const NO_OFFER_CELL: ComparisonCell = { text: MISSING_VALUE, detail: 'No open offer', emphasis: 'muted' };
 
 function getRemainingYearCount(profile: Profile | null): number {
     return profile?.mode === 'portal' && profile.eligibilityYears ? profile.eligibilityYears : COLLEGE_YEAR_COUNT;
+}
+
+function getNetCost(offer: Offer | null): number | null {
+    return offer && calculateNetCost(offer.amountPerYearUsd, offer.costOfAttendanceUsd);
 }
 
 function buildNetCostCells(netCosts: (number | null)[]): ComparisonCell[] {
@@ -26,6 +37,16 @@ function buildNetCostCells(netCosts: (number | null)[]): ComparisonCell[] {
         if (netCost === lowestCost) return { text, detail: 'Lowest', emphasis: 'best' };
         return { text, detail: `+${formatUsd((toCents(netCost) - toCents(lowestCost)) / 100)}` };
     });
+}
+
+function buildTotalCell({ school, offer }: OfferColumn, yearCount: number): ComparisonCell | null {
+    const netCost = getNetCost(offer);
+    if (netCost === null) {
+        return null;
+    }
+    const enrolledYearCount = school.program?.division === 'JUCO' ? Math.min(yearCount, JUNIOR_COLLEGE_YEAR_COUNT) : yearCount;
+    const text = formatUsd((toCents(netCost) * enrolledYearCount) / 100);
+    return enrolledYearCount < yearCount ? { text, detail: `${enrolledYearCount} years only` } : { text };
 }
 
 function buildCoverageCell(offer: Offer): ComparisonCell | null {
@@ -44,17 +65,16 @@ function buildBooleanCell(value: boolean): ComparisonCell {
     return value ? { text: 'Yes', emphasis: 'positive' } : { text: 'No', emphasis: 'muted' };
 }
 
-/** `offers` has null for a school without one. */
-export function buildOfferRows(offers: (Offer | null)[], { profile, today }: ComparisonContext): ComparisonRow[] {
-    const netCosts = offers.map((offer) => offer && calculateNetCost(offer.amountPerYearUsd, offer.costOfAttendanceUsd));
-    const netCostCells = buildNetCostCells(netCosts).map((cell, index) => (offers[index] ? cell : NO_OFFER_CELL));
+export function buildOfferRows(columns: readonly OfferColumn[], { profile, today }: ComparisonContext): ComparisonRow[] {
+    const offers = columns.map(({ offer }) => offer);
+    const netCostCells = buildNetCostCells(offers.map(getNetCost)).map((cell, index) => (offers[index] ? cell : NO_OFFER_CELL));
     const yearCount = getRemainingYearCount(profile);
     const isEveryOfferOpen = offers.every((offer) => !offer || getOfferStatus(offer, today) === 'open');
 
     const optionalRows: ComparisonRow[] = [
         {
             label: `${formatCount(yearCount, 'year')} at this rate`,
-            cells: buildCells(netCosts, (netCost) => formatUsd((toCents(netCost) * yearCount) / 100)),
+            cells: buildCells(columns, (column) => buildTotalCell(column, yearCount)),
         },
         { label: 'In writing', cells: buildCells(offers, (offer) => buildBooleanCell(offer.isWritten)) },
         { label: 'Years guaranteed', cells: buildCells(offers, (offer) => offer.guaranteedYears?.toString() ?? null) },

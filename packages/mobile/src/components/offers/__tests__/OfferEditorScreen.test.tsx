@@ -4,8 +4,8 @@ import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
 import { selectOffers } from '@/state/records/recordSelectors';
 import { deleteRecord, updateRecord } from '@/state/records/recordThunks';
 import { ANGELO_STATE, buildOffer, buildPipelineEntry, buildProfile, buildProgram, UT_TYLER } from '@test/builders';
-import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const route = `/offer/new?programId=${ANGELO_STATE}`;
 

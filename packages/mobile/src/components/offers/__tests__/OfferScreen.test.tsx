@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { selectPipelineSchool } from '@/state/pipeline/pipelineSelectors';
 import { selectOffers } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildOffer } from '@test/builders';
-import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 function renderOffer(offer = buildOffer()) {
     return renderApp({ route: `/offer/${offer.id}`, records: { offers: [offer] } });

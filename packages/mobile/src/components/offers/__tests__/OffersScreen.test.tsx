@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { updateRecord } from '@/state/records/recordThunks';
 import { buildOffer, UT_TYLER } from '@test/builders';
-import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 it('shows the empty state to a new account', async () => {
     await renderApp({ route: '/offers' });

@@ -5,8 +5,8 @@ import { selectOfferListing } from '@/state/offers/offerSelectors';
 import { selectPipelineSchools } from '@/state/pipeline/pipelineSelectors';
 import { requestSync } from '@/state/sync/syncThunks';
 import { ANGELO_STATE, buildOffer, buildPipelineEntry, UT_TYLER } from '@test/builders';
-import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const chosenOffer = buildOffer({ amountPerYearUsd: 11_200 });
 const otherOffer = buildOffer({ programId: UT_TYLER, amountPerYearUsd: 12_000 });
@@ -63,6 +63,14 @@ it('celebrates the commitment', async () => {
     await commitToOffer();
 
     expect(screen.getByRole('heading', { name: 'Committed.' })).toBeOnTheScreen();
+});
+
+it('offers to thank the other schools', async () => {
+    const { user, getSearchParams } = await commitToOffer();
+
+    await user.press(screen.getByRole('button', { name: 'Thank the other coaches' }));
+
+    expect(getSearchParams()).toEqual({ programIds: UT_TYLER, templateId: 'commitment-thanks' });
 });
 
 it('reopens every offer on Undo', async () => {

@@ -1,13 +1,14 @@
 import type { Offer } from '@/domain/records';
-import { buildOffer, buildProfile } from '@test/builders';
+import { buildOffer, buildProfile, buildProgram } from '@test/builders';
 
 import { buildOfferRows } from '../offerRows';
 
 const halfScholarship = buildOffer({ amountPerYearUsd: 11_200, costOfAttendanceUsd: 22_400 });
 const walkOn = buildOffer({ amountPerYearUsd: 0, costOfAttendanceUsd: 21_000 });
 
-function getCells(label: string, offers: (Offer | null)[], profile = buildProfile()) {
-    return buildOfferRows(offers, { profile, today: '2027-01-09' }).find((row) => row.label === label)?.cells;
+function getCells(label: string, offers: (Offer | null)[], profile = buildProfile(), program = buildProgram()) {
+    const columns = offers.map((offer) => ({ offer, school: { program } }));
+    return buildOfferRows(columns, { profile, today: '2027-01-09' }).find((row) => row.label === label)?.cells;
 }
 
 it('sets each net cost against the lowest', () => {
@@ -41,5 +42,13 @@ it('totals the remaining eligibility for a portal player', () => {
     expect(getCells('2 years at this rate', [walkOn, halfScholarship], profile)).toEqual([
         { text: '$42,000' },
         { text: '$22,400' },
+    ]);
+});
+
+it('totals only two years at a junior college', () => {
+    const juniorCollege = buildProgram({ division: 'JUCO' });
+
+    expect(getCells('4 years at this rate', [walkOn], buildProfile(), juniorCollege)).toEqual([
+        { text: '$42,000', detail: '2 years only' },
     ]);
 });

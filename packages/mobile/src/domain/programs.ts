@@ -17,9 +17,9 @@ interface PublishedCost {
     year: string;
 }
 
-/** "San Angelo, TX" */
-export function formatLocation(program: Pick<ProgramSummary, 'city' | 'state'>): string {
-    return [program.city, program.state].filter(Boolean).join(', ');
+/** "San Angelo, TX", or whichever part is known. */
+export function formatLocation({ city, state }: { city: string; state: string }): string {
+    return [city, state].filter(Boolean).join(', ');
 }
 
 /** "D2 · Lone Star · San Angelo, TX" */

@@ -5,11 +5,11 @@ import {
     formatFullName,
     formatGpa,
     formatHeight,
-    formatHometown,
     formatNullable,
     formatPositions,
     formatSeconds,
 } from '@/domain/profile/format';
+import { formatLocation } from '@/domain/programs';
 import type { Profile } from '@/domain/records';
 import { joinFacts } from '@/domain/text';
 import type { components } from '@/services/api.generated';
@@ -63,7 +63,7 @@ export function listSharedFacts({ profile, programName, coachName, coachTitle }:
         School: programName,
         Coach: joinFacts([coachName, coachTitle]),
         'Your name': formatFullName(profile),
-        Hometown: formatHometown(profile),
+        Hometown: formatLocation(profile),
         [PROFILE_FIELDS.gradYear.label]: formatNullable(profile.gradYear),
         [PROFILE_FIELDS.highSchool.label]: profile.highSchool,
         [PROFILE_FIELDS.travelTeam.label]: profile.travelTeam,

@@ -6,11 +6,6 @@ export function formatFullName({ firstName, lastName }: Pick<ProfileFields, 'fir
     return `${firstName.trim()} ${lastName.trim()}`;
 }
 
-/** "Austin, TX", or whichever part is known. */
-export function formatHometown({ city, state }: Pick<ProfileFields, 'city' | 'state'>): string {
-    return [city, state].filter(Boolean).join(', ');
-}
-
 /** Returns "" for a blank field. */
 export function formatNullable<Value>(value: Value | null, formatValue: (value: Value) => string = String): string {
     return value === null ? '' : formatValue(value);

@@ -1,7 +1,8 @@
 import { formatCount, joinFacts, MISSING_VALUE } from '../text';
 import { listKeyMeasurables, type Measurable } from './checklist';
 import type { ProfileFields, ProfileSection } from './fields';
-import { formatBatsThrows, formatGpa, formatHeight, formatHometown, formatPositions, formatSeconds } from './format';
+import { formatBatsThrows, formatGpa, formatHeight, formatPositions, formatSeconds } from './format';
+import { formatLocation } from '../programs';
 
 const MAX_CARD_MEASURABLE_COUNT = 3;
 
@@ -55,7 +56,7 @@ export function describeSection(profile: ProfileFields, section: ProfileSection)
             return joinFacts([profile.highSchool, scores.find(Boolean)]) || 'School, grades and test scores';
         }
         case 'contact':
-            return joinFacts([formatHometown(profile), profile.phone]) || 'Phone, email and hometown';
+            return joinFacts([formatLocation(profile), profile.phone]) || 'Phone, email and hometown';
         case 'links':
             return (
                 joinFacts([profile.videoUrl && '1 video', socialUrls.length > 0 && formatCount(socialUrls.length, 'profile')]) ||

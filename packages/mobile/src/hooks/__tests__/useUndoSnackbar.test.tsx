@@ -4,8 +4,8 @@ import { selectOffers, selectPipelineEntries } from '@/state/records/recordSelec
 import { deleteRecord } from '@/state/records/recordThunks';
 import { startSession } from '@/state/session/sessionLifecycle';
 import { ANGELO_STATE, buildOffer, buildPipelineEntry } from '@test/builders';
-import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const programRoute = `/program/${ANGELO_STATE}`;
 const offer = buildOffer({ status: 'declined' });

@@ -6,8 +6,8 @@ import { getRecordKeyPrefix } from '@/state/storageKeys';
 import { createErrorResponse } from '@dev/fakeApi/responses';
 import { buildTemplate } from '@test/builders';
 import { getServerAccount } from '@test/fakeServer';
-import { getButton } from '@test/queries';
 import { advanceTime, launchApp, renderApp, TEST_EMAIL } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 

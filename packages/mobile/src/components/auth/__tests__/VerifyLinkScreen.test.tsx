@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { selectSession } from '@/state/session/sessionSelectors';
 import { requestSignInEmail } from '@/state/session/sessionThunks';
 import type { FakeApi } from '@dev/fakeApi/createFakeApi';
-import { getButton } from '@test/queries';
 import { advanceTime, renderApp, TEST_EMAIL } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const OTHER_EMAIL = 'sam@example.com';
 const TOKEN = 'link-token';

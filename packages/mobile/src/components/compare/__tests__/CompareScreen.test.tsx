@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { ANGELO_STATE, buildOffer, buildPipelineEntry, UT_TYLER, WEST_TEXAS_AM } from '@test/builders';
-import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const offers = [
     buildOffer({ amountPerYearUsd: 20_000, costOfAttendanceUsd: 50_000, notes: '<img src=x> books & meals' }),

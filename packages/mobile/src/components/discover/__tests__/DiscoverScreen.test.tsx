@@ -5,6 +5,7 @@ import { selectPipelineEntries } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildOffer, buildPipelineEntry, buildProfile, buildProgram } from '@test/builders';
 import { listProgramNames, renderDiscover } from '@test/discoverScreen';
 import { advanceTime } from '@test/renderApp';
+import { enterText, pressControl } from '@test/screenActions';
 
 describe('list', () => {
     it('shows the division, conference and location of a program', async () => {
@@ -14,7 +15,7 @@ describe('list', () => {
     });
 
     it('opens School Detail from a row', async () => {
-        const { pressControl, getPathname } = await renderDiscover();
+        const { getPathname } = await renderDiscover();
 
         await pressControl('button', /^Angelo State, D2/);
 
@@ -34,7 +35,7 @@ describe('list', () => {
 
 describe('pipeline', () => {
     it('adds a school from its row', async () => {
-        const { pressControl } = await renderDiscover();
+        await renderDiscover();
 
         await pressControl('button', 'Add Angelo State to pipeline');
 
@@ -42,7 +43,7 @@ describe('pipeline', () => {
     });
 
     it('removes the added school on Undo', async () => {
-        const { pressControl, store } = await renderDiscover();
+        const { store } = await renderDiscover();
         await pressControl('button', 'Add Angelo State to pipeline');
 
         await pressControl('button', 'Undo');
@@ -60,7 +61,7 @@ describe('pipeline', () => {
 
 describe('search', () => {
     it('lists the programs that match the text', async () => {
-        const { enterText } = await renderDiscover();
+        await renderDiscover();
 
         await enterText('Search programs', 'lsu');
 
@@ -77,7 +78,7 @@ describe('search', () => {
     });
 
     it('offers a reset when no program matches', async () => {
-        const { enterText, pressControl } = await renderDiscover();
+        await renderDiscover();
         await enterText('Search programs', 'hogwarts');
         await screen.findByText('No programs match');
 
@@ -87,7 +88,7 @@ describe('search', () => {
     });
 
     it('offers to keep the text and drop the filters that hide a match', async () => {
-        const { enterText, pressControl } = await renderDiscover({ route: '/discover?division=D1' });
+        await renderDiscover({ route: '/discover?division=D1' });
         await enterText('Search programs', 'tampa');
 
         await pressControl('button', 'Search without filters');
@@ -98,7 +99,7 @@ describe('search', () => {
 
 describe('sort', () => {
     it("asks for the cost order that applies to the player's state", async () => {
-        const { pressControl, api } = await renderDiscover({ records: { profiles: [buildProfile({ state: 'LA' })] } });
+        const { api } = await renderDiscover({ records: { profiles: [buildProfile({ state: 'LA' })] } });
         await pressControl('button', 'Sort: Name');
 
         await pressControl('radio', 'Lowest cost');
@@ -107,7 +108,7 @@ describe('sort', () => {
     });
 
     it('lists the best match first after Name was picked without search text', async () => {
-        const { pressControl, enterText } = await renderDiscover();
+        await renderDiscover();
         await pressControl('button', 'Sort: Name');
         await pressControl('radio', 'Name');
 
@@ -119,7 +120,7 @@ describe('sort', () => {
 
 describe('levels', () => {
     it('opens Levels', async () => {
-        const { pressControl, getPathname } = await renderDiscover();
+        const { getPathname } = await renderDiscover();
 
         await pressControl('button', /Compare levels/);
 
@@ -133,7 +134,7 @@ describe('levels', () => {
     });
 
     it('applies the same link again after its filter was removed', async () => {
-        const { pressControl } = await renderDiscover({ route: '/discover?division=D1' });
+        await renderDiscover({ route: '/discover?division=D1' });
         await pressControl('button', 'Remove filter D1');
 
         act(() => router.navigate('/discover?division=D1'));

@@ -2,6 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 
 import { buildPipelineEntry, WEST_TEXAS_AM } from '@test/builders';
 import { renderDiscover } from '@test/discoverScreen';
+import { enterText, pressControl } from '@test/screenActions';
 
 /** The offer editor starts with the picker open. */
 function openSchoolPicker(pipelineEntries = [buildPipelineEntry({ programId: WEST_TEXAS_AM })]) {
@@ -25,7 +26,7 @@ it('asks for a search when the pipeline is empty', async () => {
 });
 
 it('does not repeat a pipeline school among the directory matches', async () => {
-    const { enterText } = await openSchoolPicker();
+    await openSchoolPicker();
 
     await enterText('Search schools', 'texas a&m');
 
@@ -33,7 +34,7 @@ it('does not repeat a pipeline school among the directory matches', async () => 
 });
 
 it('finds a pipeline school while offline', async () => {
-    const { enterText, services } = await openSchoolPicker();
+    const { services } = await openSchoolPicker();
     act(() => services.network.setOnline(false));
 
     await enterText('Search schools', 'canyon');
@@ -42,7 +43,7 @@ it('finds a pipeline school while offline', async () => {
 });
 
 it('says that no program matches', async () => {
-    const { enterText } = await openSchoolPicker();
+    await openSchoolPicker();
 
     await enterText('Search schools', 'hogwarts');
 
@@ -50,7 +51,7 @@ it('says that no program matches', async () => {
 });
 
 it('hands the picked school to its form', async () => {
-    const { enterText, pressControl } = await openSchoolPicker();
+    await openSchoolPicker();
     await enterText('Search schools', 'tampa');
 
     await pressControl('button', 'Tampa');

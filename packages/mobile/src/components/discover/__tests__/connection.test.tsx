@@ -4,6 +4,7 @@ import { REQUEST_TIMEOUT_MS } from '@/services/httpClient';
 import { buildProgram } from '@test/builders';
 import { renderDiscover } from '@test/discoverScreen';
 import { advanceTime, launchApp } from '@test/renderApp';
+import { enterText, pressControl } from '@test/screenActions';
 
 function simulateTimeout() {
     return new Promise<'timeout'>((resolve) => setTimeout(resolve, REQUEST_TIMEOUT_MS, 'timeout'));
@@ -17,7 +18,7 @@ it('shows skeleton rows until the first response', async () => {
 
 it('loads the programs on Retry after a failure', async () => {
     const handleRequest = jest.fn((handleNormally) => handleNormally()).mockReturnValueOnce('networkError');
-    const { pressControl } = await renderDiscover({
+    await renderDiscover({
         beforeLaunch: ({ api }) => api.overrideEndpoint('GET /programs', handleRequest),
     });
 
@@ -63,7 +64,7 @@ it('shows the saved results when a request times out', async () => {
 });
 
 it('keeps the last results, and says so, for a new search while offline', async () => {
-    const { services, enterText } = await renderDiscover();
+    const { services } = await renderDiscover();
     act(() => services.network.setOnline(false));
 
     await enterText('Search programs', 'tampa');

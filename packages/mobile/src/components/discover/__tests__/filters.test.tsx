@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { listProgramNames, renderDiscover } from '@test/discoverScreen';
+import { enterText, pressControl } from '@test/screenActions';
 
 async function openFilterSheet() {
     const app = await renderDiscover();
-    await app.pressControl('button', 'Filters');
+    await pressControl('button', 'Filters');
     return app;
 }
 
 it('updates the count as divisions are picked', async () => {
-    const { pressControl } = await openFilterSheet();
+    await openFilterSheet();
 
     await pressControl('checkbox', 'D1');
     await pressControl('checkbox', 'NAIA');
@@ -18,7 +19,7 @@ it('updates the count as divisions are picked', async () => {
 });
 
 it('combines a division, a state and a school type', async () => {
-    const { pressControl } = await openFilterSheet();
+    await openFilterSheet();
 
     await pressControl('checkbox', 'D2');
     await pressControl('radio', 'Private');
@@ -31,7 +32,7 @@ it('combines a division, a state and a school type', async () => {
 });
 
 it('filters by enrollment from its chip', async () => {
-    const { pressControl } = await renderDiscover();
+    await renderDiscover();
 
     await pressControl('button', 'Size');
     await pressControl('checkbox', '15,000+');
@@ -41,7 +42,7 @@ it('filters by enrollment from its chip', async () => {
 });
 
 it('says in the sheet that no program matches', async () => {
-    const { pressControl } = await openFilterSheet();
+    await openFilterSheet();
 
     await pressControl('checkbox', 'JUCO');
     await pressControl('radio', 'Private');
@@ -50,7 +51,7 @@ it('says in the sheet that no program matches', async () => {
 });
 
 it('restores the full count on Reset', async () => {
-    const { pressControl } = await openFilterSheet();
+    await openFilterSheet();
     await pressControl('checkbox', 'D1');
 
     await pressControl('button', 'Reset');
@@ -59,7 +60,7 @@ it('restores the full count on Reset', async () => {
 });
 
 it('removes a filter from its chip', async () => {
-    const { pressControl } = await renderDiscover({ route: '/discover?division=D1' });
+    await renderDiscover({ route: '/discover?division=D1' });
 
     await pressControl('button', 'Remove filter D1');
 
@@ -70,7 +71,7 @@ it.each([
     ['State', 'Search states', 'tx', 'Texas'],
     ['Conference', 'Search conferences', 'sec', 'Southeastern Conference'],
 ])('searches the %s list by abbreviation', async (chipName, fieldLabel, text, expectedName) => {
-    const { pressControl, enterText } = await renderDiscover();
+    await renderDiscover();
     await pressControl('button', chipName);
 
     await enterText(fieldLabel, text);
@@ -79,7 +80,7 @@ it.each([
 });
 
 it('offers Retry when the list of states cannot be loaded', async () => {
-    const { pressControl } = await renderDiscover({
+    await renderDiscover({
         beforeLaunch: ({ api }) => api.overrideEndpoint('GET /programs/filters', () => 'networkError'),
     });
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectProfile } from '@/state/records/recordSelectors';
-import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 async function chooseMode(modeLabel: string) {
     const app = await renderApp({ records: { profiles: [] } });

@@ -4,8 +4,9 @@ import { removeSchool } from '@/state/pipeline/pipelineThunks';
 import { selectDrafts } from '@/state/records/recordSelectors';
 import { deleteRecord } from '@/state/records/recordThunks';
 import { ANGELO_STATE, buildPipelineEntry, buildTemplate, UT_TYLER } from '@test/builders';
-import { editBody, enterText, getPreviewBody, pressButton, pressControl } from '@test/outreachActions';
+import { editBody, getPreviewBody } from '@test/outreachActions';
 import { advanceTime, launchApp, renderApp } from '@test/renderApp';
+import { enterText, pressButton, pressControl } from '@test/screenActions';
 
 const SCHOOL_WITHOUT_STAFF = 'cisco-college-tx';
 const TEMPLATE_ID = buildTemplate().id;

@@ -11,8 +11,9 @@ import {
     buildStaffMember,
     UT_TYLER,
 } from '@test/builders';
-import { chooseCoach, editBody, enterText, getPreviewBody, pressButton, pressControl } from '@test/outreachActions';
+import { chooseCoach, editBody, getPreviewBody } from '@test/outreachActions';
 import { launchApp, renderApp } from '@test/renderApp';
+import { enterText, pressButton, pressControl } from '@test/screenActions';
 
 const FOLLOW_UP_ROUTE = `/compose?programId=${ANGELO_STATE}&templateId=follow-up`;
 const pipelineEntries = [buildPipelineEntry(), buildPipelineEntry({ programId: UT_TYLER })];

@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updatePreferences } from '@/state/preferences/preferenceThunks';
 import { selectDrafts } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildDraft, buildTemplate } from '@test/builders';
-import { editBody, enterText, getPreviewBody, pressButton, pressControl } from '@test/outreachActions';
+import { editBody, getPreviewBody } from '@test/outreachActions';
 import { advanceTime, launchApp, renderApp } from '@test/renderApp';
+import { enterText, pressButton, pressControl } from '@test/screenActions';
 
 function renderCompose(body = 'Hello from {firstName}.') {
     const template = buildTemplate({ body });

@@ -1,8 +1,8 @@
 import type { ContactLog } from '@/domain/records';
 import { ANGELO_STATE, buildContactLog, buildPipelineEntry } from '@test/builders';
-import { chooseCoach, pressButton } from '@test/outreachActions';
-import { getButton } from '@test/queries';
+import { chooseCoach } from '@test/outreachActions';
 import { renderApp } from '@test/renderApp';
+import { getButton, pressButton } from '@test/screenActions';
 
 function renderCompose(contactLogs: ContactLog[], route = `/compose?programId=${ANGELO_STATE}`) {
     return renderApp({ route, records: { pipelineEntries: [buildPipelineEntry()], contactLogs } });

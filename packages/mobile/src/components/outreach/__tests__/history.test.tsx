@@ -4,8 +4,9 @@ import type { Draft } from '@/domain/records';
 import { selectContactLogs, selectDrafts } from '@/state/records/recordSelectors';
 import { applyRecordChanges } from '@/state/records/recordThunks';
 import { buildDraft } from '@test/builders';
-import { getPreviewBody, pressButton, pressControl } from '@test/outreachActions';
+import { getPreviewBody } from '@test/outreachActions';
 import { renderApp } from '@test/renderApp';
+import { pressButton, pressControl } from '@test/screenActions';
 
 const sentDraft = buildDraft({
     subject: 'Subject sent',

@@ -6,8 +6,9 @@ import { nativeMail } from '@/services/native/mail';
 import { selectDrafts } from '@/state/records/recordSelectors';
 import { buildTemplate, WEST_TEXAS_AM } from '@test/builders';
 import { FULL_PROFILE } from '@test/fullProfile';
-import { editBody, pressButton } from '@test/outreachActions';
+import { editBody } from '@test/outreachActions';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 
 jest.mock('expo-mail-composer', () => ({
     ...jest.requireActual('expo-mail-composer'),

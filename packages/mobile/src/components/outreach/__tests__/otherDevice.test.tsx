@@ -4,8 +4,9 @@ import { saveDraft } from '@/state/outreach/draftThunks';
 import { selectDrafts, selectTemplates } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildDraft, buildPipelineEntry, buildTemplate, UT_TYLER } from '@test/builders';
 import { syncFromOtherDevice } from '@test/otherDevice';
-import { editBody, getPreviewBody, pressButton } from '@test/outreachActions';
+import { editBody, getPreviewBody } from '@test/outreachActions';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 
 const draft = buildDraft({ body: 'First version' });
 

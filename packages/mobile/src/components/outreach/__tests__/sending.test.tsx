@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import type { Template } from '@/domain/records';
 import { selectContactLogs, selectDrafts } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildTemplate } from '@test/builders';
-import { chooseCoach, editBody, pressButton } from '@test/outreachActions';
+import { chooseCoach, editBody } from '@test/outreachActions';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 
 function renderCompose(channel: Template['channel'] = 'email') {
     const template = buildTemplate({ channel, subject: 'A&M 88+ mph', body: 'Hi https://example.com/v' });

@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectTemplates } from '@/state/records/recordSelectors';
 import { buildTemplate } from '@test/builders';
-import { enterText, getPreviewBody, pressButton, pressControl, queryWithinButton } from '@test/outreachActions';
+import { getPreviewBody, queryWithinButton } from '@test/outreachActions';
 import { renderApp } from '@test/renderApp';
+import { enterText, pressButton, pressControl } from '@test/screenActions';
 
 function renderOutreach(body = 'Hello from {firstName}.') {
     return renderApp({ route: '/outreach', records: { templates: [buildTemplate({ name: 'Mine', body })] } });

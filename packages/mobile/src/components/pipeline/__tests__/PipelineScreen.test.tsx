@@ -10,8 +10,8 @@ import {
     UT_TYLER,
     WEST_TEXAS_AM,
 } from '@test/builders';
-import { getButton } from '@test/queries';
 import { advanceTime, launchApp, renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const route = '/pipeline';
 const pipelineEntries = [ANGELO_STATE, UT_TYLER, WEST_TEXAS_AM].map((programId, index) =>

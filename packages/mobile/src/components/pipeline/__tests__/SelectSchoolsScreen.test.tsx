@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { ANGELO_STATE, buildPipelineEntry, LUBBOCK_CHRISTIAN, UT_TYLER, WEST_TEXAS_AM } from '@test/builders';
-import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const D2_PROGRAM_IDS = [ANGELO_STATE, UT_TYLER, WEST_TEXAS_AM, LUBBOCK_CHRISTIAN];
 const pipelineEntries = [...D2_PROGRAM_IDS, 'cisco-college-tx'].map((programId, priority) =>

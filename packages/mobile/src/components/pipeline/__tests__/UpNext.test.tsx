@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { selectUnreadAlerts } from '@/state/alerts/alertSelectors';
 import { buildAlert } from '@test/alerts';
 import { ANGELO_STATE, buildContactLog, buildCustomStaffMember, buildOffer, buildPipelineEntry, UT_TYLER } from '@test/builders';
-import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const route = '/pipeline';
 const coach = buildCustomStaffMember({ email: 'last.coach@example.edu' });

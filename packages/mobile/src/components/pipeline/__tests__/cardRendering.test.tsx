@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { logContact } from '@/state/contacts/contactThunks';
 import { buildContactLog, buildPipelineEntry, buildProgram } from '@test/builders';
-import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 import { PipelineMonogram } from '../PipelineMonogram';
 

@@ -4,8 +4,8 @@ import type { ContactLog, Draft } from '@/domain/records';
 import { selectContactLogs } from '@/state/records/recordSelectors';
 import { deleteRecord, updateRecord } from '@/state/records/recordThunks';
 import { ANGELO_STATE, buildContactLog, buildDraft, buildPipelineEntry, buildStaffMember } from '@test/builders';
-import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 function renderActivity(contactLogs: ContactLog[], drafts: Draft[] = []) {
     const records = { pipelineEntries: [buildPipelineEntry()], contactLogs, drafts };

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectContactLogs } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildContactLog, buildCustomStaffMember, buildPipelineEntry } from '@test/builders';
-import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 import { setTimeZone } from '@test/timeZone';
 
 const getRadio = (name: string) => screen.getByRole('radio', { name });

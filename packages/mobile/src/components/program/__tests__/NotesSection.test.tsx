@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectPipelineEntries } from '@/state/records/recordSelectors';
 import { ANGELO_STATE, buildContactLog, buildPipelineEntry, buildProfile } from '@test/builders';
-import { getButton } from '@test/queries';
 import { advanceTime, launchApp, renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const route = `/program/${ANGELO_STATE}`;
 const pipelineEntries = [buildPipelineEntry()];

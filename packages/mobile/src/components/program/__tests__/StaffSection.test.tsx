@@ -12,8 +12,8 @@ import {
     buildProgram,
     buildStaffMember,
 } from '@test/builders';
-import { getButton } from '@test/queries';
 import { renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 import type { TestServices } from '@test/testServices';
 
 const route = `/program/${ANGELO_STATE}`;

@@ -6,8 +6,8 @@ import { addSchool } from '@/state/pipeline/pipelineThunks';
 import { selectContactLogs } from '@/state/records/recordSelectors';
 import type { FakeApi } from '@dev/fakeApi/createFakeApi';
 import { ANGELO_STATE, buildContactLog, buildPipelineEntry, buildProgram } from '@test/builders';
-import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const route = `/program/${ANGELO_STATE}`;
 const RESPONSE_DELAY_MS = 100;

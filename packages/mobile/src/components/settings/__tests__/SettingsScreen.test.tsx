@@ -11,8 +11,8 @@ import {
     buildProfile,
     buildTemplate,
 } from '@test/builders';
-import { getButton } from '@test/queries';
 import { renderApp, TEST_EMAIL } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 async function exportFromSettings(options: Parameters<typeof renderApp>[0]) {
     const { user, services } = await renderApp({ ...options, route: '/settings' });

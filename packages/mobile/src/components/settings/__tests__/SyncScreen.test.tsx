@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import type { Offer } from '@/domain/records';
 import { saveRecord } from '@/state/records/recordThunks';
 import { buildOffer, buildPipelineEntry } from '@test/builders';
-import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 const invalidOffer = buildOffer({ amountPerYearUsd: 150_000 });
 let app: Awaited<ReturnType<typeof renderApp>>;

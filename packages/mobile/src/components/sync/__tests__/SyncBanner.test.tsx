@@ -5,8 +5,8 @@ import type { FakeOutcome } from '@dev/fakeApi/axiosAdapter';
 import { createErrorResponse } from '@dev/fakeApi/responses';
 import { buildTemplate } from '@test/builders';
 import { CAPTIVE_PORTAL_RESPONSE } from '@test/fakeServer';
-import { getButton } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { getButton } from '@test/screenActions';
 
 let app: Awaited<ReturnType<typeof renderApp>>;
 

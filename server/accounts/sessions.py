@@ -3,7 +3,7 @@ import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 
-from django.db import transaction
+from django.db import DEFAULT_DB_ALIAS, transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework import status
@@ -15,6 +15,13 @@ from live.notifications import notify_sessions_revoked
 SESSION_LIFETIME = timedelta(days=90)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 SESSION_TOKEN_BYTES = 32
+
+# Every request runs this join. As a select_related query, it takes the ORM longer to compile than PostgreSQL to run.
+SESSION_USER_SQL = """
+    SELECT accounts_user.*, accounts_session.id AS session_id, accounts_session.expires_at AS session_expires_at
+    FROM accounts_session JOIN accounts_user ON accounts_user.id = accounts_session.user_id
+    WHERE accounts_session.token_hash = %s
+"""
 
 
 @dataclass(frozen=True)
@@ -53,17 +60,27 @@ def delete_sessions(sessions: QuerySet[Session]) -> list[str]:
 def authenticate_token(token: str) -> Session:
     """Return the unexpired session of `token` with its user, or raise a 401 ApiError."""
     token_hash = hash_token(token)
-    try:
-        session = Session.objects.select_related("user").get(token_hash=token_hash)
-    except Session.DoesNotExist:
+    session = _find_session(token_hash)
+    if session is None:
         is_account_deleted = DeletedAccountToken.objects.filter(token_hash=token_hash).exists()
-        raise (AccountDeletedError() if is_account_deleted else SessionExpiredError()) from None
+        raise AccountDeletedError() if is_account_deleted else SessionExpiredError()
 
     if session.user.deleted_at is not None:
         raise AccountDeletedError
     if session.expires_at <= timezone.now():
         raise SessionExpiredError
     _renew_session(session)
+    return session
+
+
+def _find_session(token_hash: str) -> Session | None:
+    user = next(iter(User.objects.raw(SESSION_USER_SQL, [token_hash])), None)
+    if user is None:
+        return None
+    # raw() sets the extra columns as attributes, which the type checker cannot infer.
+    values = [user.session_id, user.id, user.session_expires_at]  # type: ignore[attr-defined]
+    session = Session.from_db(DEFAULT_DB_ALIAS, ["id", "user_id", "expires_at"], values)
+    session.user = user
     return session
 
 

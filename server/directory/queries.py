@@ -2,12 +2,14 @@ from datetime import date, timedelta
 from typing import Any
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import Case, Prefetch, QuerySet, When
+from django.db.models import Func, IntegerField, Prefetch, QuerySet, Value
 from django.utils import timezone
 
 from directory.models import Event, Program, StaffMember, StaffRole
+from directory.search import SUMMARY_FIELD_NAMES
 
 MAX_OFFSET_BEHIND_UTC = timedelta(hours=12)
+ROLE_POSITION = Func(Value(StaffRole.values), "role", function="array_position", output_field=IntegerField())
 
 
 def get_earliest_current_date() -> date:
@@ -17,10 +19,9 @@ def get_earliest_current_date() -> date:
 
 def get_program_details() -> QuerySet[Program]:
     """Return all programs, inactive ones included, with `current_staff` and `upcoming_events` prefetched."""
-    role_order = Case(*(When(role=role, then=index) for index, role in enumerate(StaffRole)))
-    staff = StaffMember.objects.filter(active=True).order_by(role_order, "name", "id")
+    staff = StaffMember.objects.filter(active=True).order_by(ROLE_POSITION, "name", "id")
     events = Event.objects.filter(active=True, end_date__gte=get_earliest_current_date())
-    return Program.objects.prefetch_related(
+    return Program.objects.only(*SUMMARY_FIELD_NAMES).prefetch_related(
         Prefetch("staff", staff, to_attr="current_staff"),
         Prefetch("events", events.order_by("start_date", "name", "id"), to_attr="upcoming_events"),
     )

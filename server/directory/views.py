@@ -16,8 +16,9 @@ from directory.serializers import (
     ProgramQuerySerializer,
 )
 
-# Shared by all requests: run_validation keeps no state, and building the fields costs more than validating them.
+# Shared by all requests: run_validation and to_representation keep no state, and cost less than building the fields.
 QUERY_SERIALIZER = ProgramQuerySerializer()
+DETAIL_SERIALIZER = ProgramDetailSerializer()
 SUMMARY_KEYS = [convert_to_camel_case(name) for name in SUMMARY_FIELD_NAMES]
 
 
@@ -52,4 +53,4 @@ class ProgramDetailView(APIView):
     @extend_schema(operation_id="getProgram", responses=ProgramDetailSerializer)
     def get(self, request: Request, id: str) -> Response:
         """Return a program with its current staff and upcoming events."""
-        return Response(ProgramDetailSerializer(get_object_or_404(get_program_details(), id=id)).data)
+        return Response(DETAIL_SERIALIZER.to_representation(get_object_or_404(get_program_details(), id=id)))

@@ -8,13 +8,16 @@ from stats.levels import compare_levels
 from stats.program_stats import get_program_stats
 from stats.serializers import LevelComparisonSerializer, ProgramStatsSerializer, SeasonQuerySerializer
 
+# Shared by all requests, so that its nested serializers build their fields once. to_representation keeps no state.
+STATS_SERIALIZER = ProgramStatsSerializer()
+
 
 class ProgramStatsView(APIView):
     @extend_schema(operation_id="getProgramStats", parameters=[SeasonQuerySerializer], responses=ProgramStatsSerializer)
     def get(self, request: Request, id: str) -> Response:
         """Return a program's players for one season, by default its latest, with its level's quartiles."""
         query = validate_input(SeasonQuerySerializer, request.query_params)
-        return Response(ProgramStatsSerializer(get_program_stats(program_id=id, **query)).data)
+        return Response(STATS_SERIALIZER.to_representation(get_program_stats(program_id=id, **query)))
 
 
 class LevelComparisonView(APIView):

@@ -34,6 +34,7 @@ function createProject(platform) {
 
 module.exports = {
     projects: [createProject('ios'), createProject('android')],
+    maxWorkers: '100%',
     // The first screen test of a worker also transforms React Native.
     testTimeout: 180_000,
     // A worker's heap grows with each test file, so a large worker is restarted.

@@ -12,6 +12,10 @@ jest.mock('react-native-safe-area-context', () => jest.requireActual('react-nati
 // expo-router's test library swaps in Reanimated's incomplete mock, although the real module runs under Jest.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+// expo-router imports these for native headers, which the app does not use. jest-expo takes seconds to mock them.
+jest.mock('@expo/ui/jetpack-compose', () => ({}));
+jest.mock('@expo/ui/jetpack-compose/modifiers', () => ({}));
+
 // FlashList's own jestSetup replaces the list with an export that no longer exists, so only its measurements are mocked.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -22,6 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Reanimated warns about a scroll view without a native tag, which React Native's mock does not provide.
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
+
+// React captures a stack for each element in development, and Jest raises the depth to 100.
+Error.stackTraceLimit = 15;
 
 setTimeZone(DEFAULT_TIME_ZONE);
 afterEach(() => setTimeZone(DEFAULT_TIME_ZONE));

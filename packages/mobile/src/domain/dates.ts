@@ -1,16 +1,16 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A day on the player's calendar, as `YYYY-MM-DD`. It has no time zone, and two values compare as strings. */
 export type CalendarDate = string;
 
+const CALENDAR_DATE_PATTERN = 'yyyy-MM-dd';
 const MAX_RELATIVE_DAY_COUNT = 6;
 
 /** Returns the day on which `instant` falls in the phone's time zone. */
 export function toCalendarDate(instant: Date | number): CalendarDate {
-    return format(instant, 'yyyy-MM-dd');
+    return format(instant, CALENDAR_DATE_PATTERN);
 }
 
 /** Returns the start of `date` in the phone's time zone. */
@@ -18,13 +18,15 @@ export function parseCalendarDate(date: CalendarDate): Date {
     return parseISO(date);
 }
 
+// Day arithmetic runs for every school after each edit, where date-fns parsing and formatting are too slow.
+// `Date.parse` reads a `CalendarDate` as UTC midnight, and all UTC days have the same length.
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-    return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+    return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, CALENDAR_DATE_PATTERN.length);
 }
 
 /** The result is negative if `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-    return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+    return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Sorts the earlier date first. */

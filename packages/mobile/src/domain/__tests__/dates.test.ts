@@ -24,6 +24,14 @@ describe.each(['America/Chicago', 'Australia/Sydney'])('in %s', (timeZone) => {
         expect(countDaysBetween('2027-03-10', '2027-04-09')).toBe(30);
     });
 
+    it('subtracts days across a leap day', () => {
+        expect(addCalendarDays('2028-03-01', -2)).toBe('2028-02-28');
+    });
+
+    it('counts a negative number of days to an earlier year', () => {
+        expect(countDaysBetween('2027-01-01', '2026-12-30')).toBe(-2);
+    });
+
     it('formats the stored day', () => {
         expect(formatLongDate('2027-01-01')).toBe('January 1, 2027');
     });

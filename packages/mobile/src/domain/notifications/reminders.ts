@@ -1,8 +1,8 @@
 import { setHours } from 'date-fns/setHours';
 
-import { addCalendarDays, formatRelativeDay, parseCalendarDate, type CalendarDate } from '@/domain/dates';
+import { addCalendarDays, formatRelativeDay, parseCalendarDate, toCalendarDate, type CalendarDate } from '@/domain/dates';
 import { getFollowUpDate } from '@/domain/pipeline/followUps';
-import type { PipelineSchool } from '@/domain/pipeline/schools';
+import { groupByProgram, type PipelineSchool } from '@/domain/pipeline/schools';
 import { getActiveSchools } from '@/domain/pipeline/upNext';
 import type { Offer, Profile } from '@/domain/records';
 import { formatList } from '@/domain/text';
@@ -50,8 +50,8 @@ function buildDeadlineReminders(deadline: CalendarDate | null, content: Omit<Rem
     });
 }
 
-function buildOfferReminders({ programId, name }: PipelineSchool, offers: readonly Offer[]): Reminder[] {
-    const openOffers = offers.filter((offer) => offer.programId === programId && offer.status === 'open');
+function buildOfferReminders({ programId, name }: PipelineSchool, programOffers: readonly Offer[]): Reminder[] {
+    const openOffers = programOffers.filter((offer) => offer.status === 'open');
     return [...new Set(openOffers.map((offer) => offer.deadline))].flatMap((deadline) =>
         buildDeadlineReminders(deadline, {
             title: `${name} offer ends`,
@@ -97,11 +97,11 @@ function describeFollowUps(firstSchool: PipelineSchool, otherSchools: readonly P
 }
 
 /** Schools that are due on the same day share one reminder, so writing to 40 schools does not cause 40 notifications. */
-function buildFollowUpReminders(schools: readonly PipelineSchool[], profile: Profile | null): Reminder[] {
+function buildFollowUpReminders(schools: readonly PipelineSchool[], profile: Profile | null, today: CalendarDate): Reminder[] {
     const schoolsByDate = new Map<CalendarDate, [PipelineSchool, ...PipelineSchool[]]>();
     for (const school of schools) {
         const date = getFollowUpDate(school, profile);
-        if (date !== null) {
+        if (date !== null && date >= today) {
             const earlierSchools = schoolsByDate.get(date);
             schoolsByDate.set(date, earlierSchools ? [...earlierSchools, school] : [school]);
         }
@@ -118,10 +118,11 @@ export function buildReminders({ schools, offers, profile }: ReminderSources, no
         return [];
     }
     const activeSchools = getActiveSchools(schools);
+    const offersByProgram = groupByProgram(offers);
     const reminders = [
-        ...activeSchools.flatMap((school) => buildOfferReminders(school, offers)),
+        ...activeSchools.flatMap((school) => buildOfferReminders(school, offersByProgram.get(school.programId) ?? [])),
         ...buildPortalReminders(profile),
-        ...buildFollowUpReminders(activeSchools, profile),
+        ...buildFollowUpReminders(activeSchools, profile, toCalendarDate(now)),
     ];
     return reminders
         .filter((reminder) => reminder.triggerAt > now)

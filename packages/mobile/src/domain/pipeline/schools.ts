@@ -35,7 +35,7 @@ export interface PipelineSources {
     today: CalendarDate;
 }
 
-function groupByProgram<Item extends { programId: string }>(items: readonly Item[]): Map<string, Item[]> {
+export function groupByProgram<Item extends { programId: string }>(items: readonly Item[]): Map<string, Item[]> {
     const groups = new Map<string, Item[]>();
     for (const item of items) {
         const group = groups.get(item.programId);

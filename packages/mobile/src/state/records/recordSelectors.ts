@@ -1,8 +1,8 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { PROFILE_ID } from '@/domain/recordIds';
 import { RECORD_TYPES, type Profile, type RecordsByType, type RecordType } from '@/domain/records';
-import { listValues, type LocalRecord, type RecordTable, type RejectedFields } from '@/domain/sync/localRecords';
+import type { LocalRecord, RecordTable, RejectedFields } from '@/domain/sync/localRecords';
 
 import type { RootState } from '../types';
 
@@ -10,26 +10,33 @@ function hasSameItems(first: readonly unknown[], second: readonly unknown[]): bo
     return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
+/** Enumerating thousands of keys is slow, so the selectors of one table share the result. */
+const listRecords = weakMapMemoize(<Type extends RecordType>(table: RecordTable<Type>) => Object.values(table));
+
 /** An acknowledgement replaces a table without changing its values. The selector then returns its previous array. */
-function createTableSelector<Type extends RecordType, Item>(type: Type, listItems: (table: RecordTable<Type>) => Item[]) {
-    const listMemoizedItems = lruMemoize(listItems, { resultEqualityCheck: hasSameItems });
+function createTableSelector<Type extends RecordType, Item>(type: Type, listItems: (records: LocalRecord<Type>[]) => Item[]) {
+    const listMemoizedItems = lruMemoize((table: RecordTable<Type>) => listItems(listRecords(table)), {
+        resultEqualityCheck: hasSameItems,
+    });
     return (state: RootState): Item[] => listMemoizedItems(state.records[type]);
 }
 
+function createValuesSelector<Type extends RecordType>(type: Type): (state: RootState) => RecordsByType[Type][] {
+    return createTableSelector(type, (records) => records.map((record) => record.value).filter((value) => value !== null));
+}
+
 function createLocalRecordsSelector(isIncluded: (record: LocalRecord) => boolean): (state: RootState) => LocalRecord[] {
-    const tableSelectors = RECORD_TYPES.map((type) =>
-        createTableSelector(type, (table) => Object.values(table).filter(isIncluded))
-    );
+    const tableSelectors = RECORD_TYPES.map((type) => createTableSelector(type, (records) => records.filter(isIncluded)));
     return createSelector(tableSelectors, (...recordLists) => recordLists.flat());
 }
 
-export const selectPipelineEntries = createTableSelector('pipelineEntries', listValues);
-export const selectContactLogs = createTableSelector('contactLogs', listValues);
-export const selectOffers = createTableSelector('offers', listValues);
-export const selectTemplates = createTableSelector('templates', listValues);
-export const selectDrafts = createTableSelector('drafts', listValues);
-export const selectCustomStaffMembers = createTableSelector('customStaffMembers', listValues);
-export const selectAlertReads = createTableSelector('alertReads', listValues);
+export const selectPipelineEntries = createValuesSelector('pipelineEntries');
+export const selectContactLogs = createValuesSelector('contactLogs');
+export const selectOffers = createValuesSelector('offers');
+export const selectTemplates = createValuesSelector('templates');
+export const selectDrafts = createValuesSelector('drafts');
+export const selectCustomStaffMembers = createValuesSelector('customStaffMembers');
+export const selectAlertReads = createValuesSelector('alertReads');
 
 export const selectPendingRecords = createLocalRecordsSelector((record) => record.isPending);
 export const selectRejectedRecords = createLocalRecordsSelector((record) => record.rejection !== null);

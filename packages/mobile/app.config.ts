@@ -5,8 +5,9 @@ import { version } from './package.json';
 const NAVY = '#0B1F3A';
 const AMBER = '#F5A623';
 const applicationId = process.env.APPLICATION_ID ?? 'app.leadoff.mobile';
+const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 
-if (!/^https:\/\/\S*[^/\s]$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+if (!/^https:\/\/\S*[^/\s]$/.test(apiBaseUrl)) {
     throw new Error('Set EXPO_PUBLIC_API_URL to the https address of the server, without a trailing slash.');
 }
 
@@ -51,8 +52,11 @@ const config: ExpoConfig = {
         ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: NAVY }],
         ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 512 }],
     ],
-    // The Expo push service issues tokens only to a build with a project id.
-    extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
+    extra: {
+        apiBaseUrl,
+        // The Expo push service issues tokens only to a build with a project id.
+        eas: { projectId: process.env.EXPO_PROJECT_ID },
+    },
 };
 
 export default config;

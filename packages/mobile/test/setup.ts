@@ -12,10 +12,6 @@ jest.mock('react-native-safe-area-context', () => jest.requireActual('react-nati
 // expo-router's test library swaps in Reanimated's incomplete mock, although the real module runs under Jest.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
-// expo-router imports these for native headers, which the app does not use. jest-expo takes seconds to mock them.
-jest.mock('@expo/ui/jetpack-compose', () => ({}));
-jest.mock('@expo/ui/jetpack-compose/modifiers', () => ({}));
-
 // FlashList's own jestSetup replaces the list with an export that no longer exists, so only its measurements are mocked.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

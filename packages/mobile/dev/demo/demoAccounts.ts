@@ -1,10 +1,10 @@
 import type { CalendarDate } from '@/domain/dates';
 import type { components } from '@/services/api.generated';
+import { createHttpClient } from '@/services/httpClient';
 import { selectToday } from '@/state/device/deviceSelectors';
 import type { Session } from '@/state/session/credentials';
 import { startSession } from '@/state/session/sessionLifecycle';
 import type { AppThunk } from '@/state/types';
-import { createHttpClient } from '@/services/httpClient';
 
 import { buildHighSchoolRecords } from './highSchoolRecords';
 import { buildPortalRecords } from './portalRecords';

@@ -15,8 +15,8 @@ import {
     WEST_TEXAS_AM,
 } from '@test/builders';
 
-import { DEPARTED_COACH, DEPARTURE_ALERT_ID } from '../fakeApi/sampleAlerts';
 import { buildEntries } from './buildEntries';
+import { DEPARTED_COACH, DEPARTURE_ALERT_ID } from '../fakeApi/sampleAlerts';
 
 const TRINITY = 'trinity-university-tx';
 const ST_MARYS = 'st-marys-university-tx';

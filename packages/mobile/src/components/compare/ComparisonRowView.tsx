@@ -5,7 +5,6 @@ import { Row } from '@/components/common/Row';
 import { PipelineMonogram } from '@/components/pipeline/PipelineMonogram';
 import type { ComparisonColumn, ComparisonRow } from '@/domain/comparison/types';
 import { MISSING_VALUE } from '@/domain/text';
-import { spacing } from '@/styles/tokens';
 
 import { ComparisonCellView } from './ComparisonCellView';
 import { useColumnLayout } from './useColumnLayout';

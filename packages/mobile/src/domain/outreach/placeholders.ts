@@ -2,7 +2,7 @@ import { findLinks } from './links';
 import { formatPlaceholder, getMergeText, MERGE_TOKENS, type MergeToken, type MergeValues } from './mergeFields';
 import { containsRange, findRanges, splitByRanges, type TextRange } from './textRanges';
 
-export interface Placeholder extends TextRange {
+interface Placeholder extends TextRange {
     text: string;
 }
 

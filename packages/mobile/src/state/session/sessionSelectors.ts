@@ -2,7 +2,7 @@ import { selectProfile } from '../records/recordSelectors';
 import { selectLastSyncedAt } from '../sync/syncSelectors';
 import type { RootState } from '../types';
 
-export type SessionPhase = 'starting' | 'storageFailed' | 'signedOut' | 'firstSync' | 'onboarding' | 'ready';
+type SessionPhase = 'starting' | 'storageFailed' | 'signedOut' | 'firstSync' | 'onboarding' | 'ready';
 
 export const selectSession = (state: RootState) => state.session.current;
 export const selectAccountId = (state: RootState) => state.session.current?.accountId ?? null;

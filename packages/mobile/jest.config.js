@@ -25,8 +25,6 @@ function createProject(platform) {
             '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
         ],
         moduleNameMapper: {
-            // expo-router imports this for native headers, which the app does not use. jest-expo takes seconds to mock it.
-            '^@expo/ui/': '<rootDir>/test/emptyModule.js',
             '^@/(.*)$': '<rootDir>/src/$1',
             '^@dev/(.*)$': '<rootDir>/dev/$1',
             '^@test/(.*)$': '<rootDir>/test/$1',

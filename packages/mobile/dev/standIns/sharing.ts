@@ -3,10 +3,6 @@ import type { SharingService } from '@/services/types';
 
 import { showSystemDialog } from './systemDialog';
 
-const PAGE_WIDTH = 816;
-const MAX_PREVIEW_WIDTH = 520;
-const DIALOG_INSET = 56;
-
 export const browserSharing: SharingService = {
     async shareJson({ fileName, json }) {
         const link = document.createElement('a');
@@ -17,10 +13,9 @@ export const browserSharing: SharingService = {
     },
 
     async sharePdf({ fileName, html }) {
-        const zoom = Math.min(window.innerWidth - DIALOG_INSET, MAX_PREVIEW_WIDTH) / PAGE_WIDTH;
         await showSystemDialog({
             title: 'Share sheet',
-            contentHtml: `<iframe sandbox title="${escapeHtml(fileName)}" style="zoom: ${zoom}" srcdoc="${escapeHtml(html)}"></iframe>`,
+            contentHtml: `<iframe sandbox title="${escapeHtml(fileName)}" srcdoc="${escapeHtml(html)}"></iframe>`,
             actions: ['Done'],
         });
     },

@@ -16,5 +16,7 @@ export const SYSTEM_DIALOG_STYLESHEET = `
 .system-dialog button { flex: 1; min-height: 44px; border: 0; border-radius: 12px; background: rgb(128 128 128 / 18%); font: inherit; font-weight: 600; }
 .system-dialog button:last-child { background: #0a60d8; color: white; }
 /* A US Letter page at 96 dots per inch, reduced to fit the dialog. */
-.system-dialog iframe { display: block; width: 816px; height: 1056px; margin: auto; border: 2px solid rgb(128 128 128 / 40%); background: white; }
+.system-dialog iframe { display: block; width: 816px; height: 1056px; margin: auto; border: 2px solid rgb(128 128 128 / 40%); background: white; zoom: 0.32; }
+@media (min-width: 385px) { .system-dialog iframe { zoom: 0.4; } }
+@media (min-width: 580px) { .system-dialog iframe { zoom: 0.62; } }
 `;

@@ -21,8 +21,7 @@ test('four schools in Compare', async ({ page }) => {
     await signIn(page, { demo: 'highSchool', route: `/compare?programIds=${[ANGELO_STATE, UT_TYLER, WEST_TEXAS_AM, ST_EDWARDS]}` });
     await expect(page.getByText('UT Tyler')).toBeVisible();
     await captureScreen(page, 'compare-schools');
-    await page.getByRole('button', { name: 'Share with family' }).scrollIntoViewIfNeeded();
-    await captureScreen(page, 'compare-schools-facts');
+    await captureScreen(page, 'compare-schools-facts', page.getByRole('button', { name: 'Share with family' }));
 });
 
 test('empty offers and the editor', async ({ page }) => {

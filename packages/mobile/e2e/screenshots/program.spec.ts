@@ -21,8 +21,7 @@ test.describe('a pipeline school', () => {
         await page.getByRole('tab', { name: /^Offers/ }).click();
         await captureScreen(page, 'program-offers');
         await page.getByRole('tab', { name: 'Overview' }).click();
-        await page.getByRole('heading', { name: 'Notes and follow-up' }).evaluate((heading) => heading.scrollIntoView());
-        await captureScreen(page, 'program-notes');
+        await captureScreen(page, 'program-notes', page.getByLabel('Your notes'));
     });
 
     test('sheets', async ({ page }) => {

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { ANGELO_STATE, buildProfile } from '@test/builders';
 
 import { signIn, test } from '../support/fixtures';
@@ -8,16 +6,11 @@ import { captureScreen } from '../support/screenshots';
 const STATS_ROUTE = `/program/${ANGELO_STATE}/stats`;
 const STATS_REQUEST = '**/programs/*/stats';
 
-function scrollToText(page: Page, text: string | RegExp) {
-    return page.getByText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
 test('player stats', async ({ page }) => {
     await signIn(page, { demo: 'highSchool', route: STATS_ROUTE });
     await page.getByRole('tab', { name: 'Hitters' }).click();
     await captureScreen(page, 'stats-hitters');
-    await scrollToText(page, /median covers/);
-    await captureScreen(page, 'stats-table-end');
+    await captureScreen(page, 'stats-table-end', page.getByText(/median covers/));
     await page.getByRole('tab', { name: 'Pitchers' }).click();
     await captureScreen(page, 'stats-pitchers');
     await page.getByRole('tab', { name: 'Your spot' }).click();
@@ -61,8 +54,6 @@ test('levels', async ({ page }) => {
     await page.getByRole('tab', { name: 'Hitters' }).click();
     await captureScreen(page, 'levels');
     await page.getByRole('tab', { name: 'Pitchers' }).click();
-    await scrollToText(page, 'Freshman share of innings');
-    await captureScreen(page, 'levels-freshmen');
-    await scrollToText(page, 'Find programs');
-    await captureScreen(page, 'levels-cost');
+    await captureScreen(page, 'levels-freshmen', page.getByText('Freshman share of innings'));
+    await captureScreen(page, 'levels-cost', page.getByText('Find programs'));
 });

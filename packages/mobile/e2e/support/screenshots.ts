@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { findUnlabelledControls } from './accessibility';
 import { REPOSITORY_ROOT } from './servers';
@@ -20,13 +20,16 @@ const selectedDevices = Object.entries(DEVICES).filter(
 );
 
 /** Saves the current state as screenshots/DEVICE/NAME.SCHEME.png, and leaves the page at phone size in light mode. */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, scrollTarget?: Locator) {
     const devtools = await page.context().newCDPSession(page);
     await page.mouse.move(0, 0);
     for (const [deviceName, { viewport, insets }] of selectedDevices) {
-        await page.setViewportSize(viewport);
+        // The insets must apply first, because an open sheet recomputes its position only on a resize.
         await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await page.waitForTimeout(LAYOUT_DELAY_MS);
+        await page.setViewportSize(viewport);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+        await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
         for (const colorScheme of ['dark', 'light'] as const) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(THEME_DELAY_MS);

@@ -9,7 +9,7 @@ interface ProgramFactsProps {
     program: ProgramSummary;
 }
 
-/** Inline text for the subtitle of a ListRow. A long line wraps before a separator, and never inside the location. */
+/** Inline text for the subtitle of a ListRow. A long line wraps after a separator, and never inside the location. */
 export function ProgramFacts({ program }: ProgramFactsProps) {
     const location = formatLocation(program).replaceAll(' ', NO_BREAK_SPACE);
     const facts = joinFacts([formatConference(program.conference), location]);
@@ -18,7 +18,7 @@ export function ProgramFacts({ program }: ProgramFactsProps) {
             <AppText variant="captionStrong" color="muted">
                 {program.division}
             </AppText>
-            {` · ${facts}`.replaceAll('· ', `·${NO_BREAK_SPACE}`)}
+            {` · ${facts}`.replaceAll(' ·', `${NO_BREAK_SPACE}·`)}
         </>
     );
 }

@@ -19,7 +19,7 @@ import { centeredContent, spacing } from '@/styles/tokens';
 import { Confetti } from './Confetti';
 import { ThankCoachesButton } from './ThankCoachesButton';
 
-const DIAMOND_HEIGHT_FRACTION = 0.22;
+const DIAMOND_HEIGHT_FRACTION = 0.18;
 const SNACKBAR_CLEARANCE = 132;
 
 interface CommitmentScreenProps {

@@ -6,7 +6,7 @@ import { useAppTheme } from '@/styles/theme';
 
 const PIECE_COUNT = 32;
 const FALL_ANIMATION = { duration: 1800, easing: Easing.out(Easing.cubic) };
-const COVERED_HEIGHT_FRACTION = 0.34;
+const COVERED_HEIGHT_FRACTION = 0.27;
 
 // Multiples of these two steps, modulo 1, spread points evenly over a square without forming a grid.
 const X_STEP = 0.7549;

@@ -11,7 +11,7 @@ interface OfferStatusFilterProps {
 
 export function OfferStatusFilter({ listings, value, onChange }: OfferStatusFilterProps) {
     return (
-        <ChipRow isScrollable role="radiogroup" aria-label="Offer status">
+        <ChipRow isScrollable isScrolledToEnd={value === OFFER_STATUSES.at(-1)} role="radiogroup" aria-label="Offer status">
             {OFFER_STATUSES.map((status) => {
                 const offerCount = listings.filter((listing) => listing.status === status).length;
                 const label = offerCount > 0 ? `${OFFER_STATUS_LABELS[status]} ${offerCount}` : OFFER_STATUS_LABELS[status];

@@ -19,7 +19,7 @@ export function useLogContact(programId: string) {
         const stage = suggestStage(fields, currentStage);
         if (stage) {
             const handleMove = () => showUndo(`Moved to ${STAGE_LABELS[stage]}`, dispatch(updateSchool(programId, { stage })));
-            showSnackbar(`Contact logged. Move to ${STAGE_LABELS[stage]}?`, { label: 'Move', onPress: handleMove });
+            showSnackbar(`Contact logged. Move to “${STAGE_LABELS[stage]}”?`, { label: 'Move', onPress: handleMove });
         } else {
             showUndo('Contact logged', inverseChanges);
         }

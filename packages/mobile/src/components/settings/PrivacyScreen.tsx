@@ -23,7 +23,7 @@ const PRIVACY_TOPICS: { icon: IconName; title: string; text: string }[] = [
     {
         icon: 'eye-off-outline',
         title: 'Who sees it',
-        text: 'You. Coaches, schools, other players and our directory staff can’t. A coach sees only the messages that you send. The engineers who run Leadoff’s servers have access to its database.',
+        text: 'You do. It’s hidden from coaches, schools, other players and our directory staff. A coach sees only the messages that you send. The engineers who run Leadoff’s servers have access to its database.',
     },
     {
         icon: 'creation-outline',

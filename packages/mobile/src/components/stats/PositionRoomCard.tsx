@@ -27,7 +27,7 @@ export function PositionRoomCard({ roster, season }: PositionRoomCardProps) {
     if (rooms.length === 0) {
         return (
             <ChartCard title={TITLE}>
-                <AppText>Tell us where you play to see who was there, and how many were about to leave.</AppText>
+                <AppText>Add your positions to see who played there and how many were about to leave.</AppText>
                 <Button
                     isCompact
                     variant="tonal"

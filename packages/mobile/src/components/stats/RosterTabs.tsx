@@ -32,7 +32,7 @@ export function RosterTabs({ banner, players, roster, level, tab, onChangeTab, .
     const { colors } = useAppTheme();
     return (
         <>
-            <View style={[styles.tabs, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
+            <View style={[styles.tabs, { borderColor: colors.divider }]}>
                 {banner}
                 <SegmentedControl label="Stats" options={TAB_OPTIONS} value={tab} onChange={onChangeTab} />
             </View>

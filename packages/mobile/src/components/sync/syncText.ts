@@ -10,6 +10,6 @@ export const SYNC_FAILURE_TEXT: Record<SyncFailure, string> = {
 
 export function describePendingChanges(pendingCount: number): string {
     return pendingCount === 0
-        ? 'Changes you make are saved on this phone.'
+        ? 'Changes are saved on this phone.'
         : `${formatCount(pendingCount, 'change is', 'changes are')} saved on this phone.`;
 }

@@ -27,7 +27,7 @@ export function MessageEditor({ message, warnings, onChange, onPlaceholderPress 
         <>
             <SegmentedControl label="Message view" options={VIEW_OPTIONS} value={view} onChange={setView} />
             {view === 'preview' && warnings.length > 0 && (
-                <Notice tone="error" title="Check before you send" message={warnings.join(' ')} />
+                <Notice tone="error" title="Check before you send" message={warnings.join('\n')} />
             )}
             {view === 'preview' && <MessagePreview message={message} onPlaceholderPress={onPlaceholderPress} />}
             {view === 'edit' && message.channel === 'email' && (

@@ -12,12 +12,12 @@ const ES_MODULE_PACKAGES = [
     'uuid',
 ];
 
-function createProject(platform) {
+function createProject(platform, testDirectories) {
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testEnvironment: '<rootDir>/test/environment.js',
-        testMatch: ['<rootDir>/{src,dev}/**/__tests__/**/*.test.{ts,tsx}'],
+        testMatch: [`<rootDir>/${testDirectories}/**/__tests__/**/*.test.{ts,tsx}`],
         setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
         modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
         transformIgnorePatterns: [
@@ -33,7 +33,8 @@ function createProject(platform) {
 }
 
 module.exports = {
-    projects: [createProject('ios'), createProject('android')],
+    // Rules and state have no platform-specific code, so their tests run once.
+    projects: [createProject('ios', '{src,dev}'), createProject('android', 'src/{components,hooks,services}')],
     maxWorkers: '100%',
     // The first screen test of a worker also transforms React Native.
     testTimeout: 180_000,
